@@ -1,0 +1,12 @@
+import { configure } from '@testing-library/react-native';
+
+// Hermes has no Intl.PluralRules, so the tests depend on the app's polyfill too.
+delete Intl.PluralRules;
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The first render on a cold transform cache exceeds the default of 1000 ms.
+configure({ asyncUtilTimeout: 15000 });
