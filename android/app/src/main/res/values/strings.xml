@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Melilot</string>
+    <string name="app_name" translatable="false">Melilot</string>
 </resources>
