@@ -1,0 +1,7 @@
+import { trigger } from 'react-native-haptic-feedback';
+
+function triggerSaveFeedback() {
+  trigger('impactLight');
+}
+
+export default { triggerSaveFeedback };
