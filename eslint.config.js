@@ -44,6 +44,7 @@ module.exports = [
   { ignores: ['android/', 'ios/', 'build/', 'coverage/', 'test-results/'] },
   ...reactNativeConfig,
   {
+    languageOptions: { globals: { TextEncoder: 'readonly' } },
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'react/react-in-jsx-scope': 'off',
@@ -120,6 +121,16 @@ module.exports = [
   },
   {
     files: ['dev/**', 'test/**', 'scripts/**', '**/__tests__/**'],
-    languageOptions: { globals: { Buffer: 'readonly' } },
+    languageOptions: {
+      globals: {
+        btoa: 'readonly',
+        Buffer: 'readonly',
+        getComputedStyle: 'readonly',
+        Image: 'readonly',
+        MutationObserver: 'readonly',
+        performance: 'readonly',
+        XMLSerializer: 'readonly',
+      },
+    },
   },
 ];

@@ -1,0 +1,13 @@
+import en from './locales/en.json';
+
+export const DEFAULT_LANGUAGE = 'en';
+
+/** `name` is the language's name for itself, so it is never translated. */
+export const LANGUAGES = {
+  en: { name: 'English', translation: en },
+};
+
+/** The first supported language of `languageCodes`, which are in order of preference. */
+export function findSupportedLanguage(languageCodes) {
+  return languageCodes.find(code => code in LANGUAGES) ?? DEFAULT_LANGUAGE;
+}
