@@ -1,0 +1,89 @@
+/** The report's style sheet, and the sizes in it that pagination depends on, in CSS pixels. */
+import { lightColors as colors } from '../config/theme';
+import { markup } from './markup';
+
+export const TEXT_STYLES = {
+  title: { fontSize: 20, lineHeight: 24, isBold: true },
+  heading: { fontSize: 14, lineHeight: 18, isBold: true },
+  figure: { fontSize: 20, lineHeight: 26, isBold: true },
+  body: { fontSize: 11, lineHeight: 15, isBold: false },
+  strong: { fontSize: 11, lineHeight: 15, isBold: true },
+  small: { fontSize: 10, lineHeight: 13, isBold: false },
+  smallStrong: { fontSize: 10, lineHeight: 13, isBold: true },
+};
+
+export const SIZES = {
+  logo: 42,
+  headerGap: 12,
+  headerPadding: 10,
+  headerBorder: 2,
+  footerPadding: 8,
+  footerInfoWidth: 150,
+  blockGap: 12,
+  headingGap: 4,
+  tilePadding: 10,
+  tileGap: 8,
+  shareBarHeight: 16,
+  factLabelWidth: 170,
+  factPadding: 1,
+  cellPadding: 4,
+  border: 1,
+};
+
+/** The chart is drawn at `drawing` size, captured, and printed `printWidth` wide. */
+export const REPORT_CHART = {
+  drawing: { width: 460, height: 220, fontSize: 12 },
+  printWidth: 560,
+};
+
+const renderTextStyles = () =>
+  Object.entries(TEXT_STYLES).map(
+    ([name, { fontSize, lineHeight, isBold }]) =>
+      markup`.${name} { font-size: ${fontSize}px; line-height: ${lineHeight}px; font-weight: ${isBold ? 700 : 400}; }`,
+  );
+
+// The fixed page width makes iOS, which scales content to fit, print at the same size as Android.
+export function renderStyleSheet(paper, contentSize) {
+  return markup`
+@page { size: ${paper.width}pt ${paper.height}pt; margin: ${paper.margin}pt; }
+* { box-sizing: border-box; margin: 0; padding: 0; }
+html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+body { font-family: -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; word-break: break-word; }
+${renderTextStyles()}
+.secondary { color: ${colors.textSecondary}; }
+.low { color: ${colors.low}; }
+.inRange { color: ${colors.inRange}; }
+.high, .missed { color: ${colors.high}; }
+.page { display: flex; flex-direction: column; width: ${contentSize.width}px; min-height: ${contentSize.height}px; }
+.page + .page { page-break-before: always; }
+main { flex-grow: 1; }
+header { display: flex; align-items: center; gap: ${SIZES.headerGap}px; padding-bottom: ${SIZES.headerPadding}px; border-bottom: ${SIZES.headerBorder}px solid ${colors.primary}; }
+header svg { flex: none; }
+header > div { flex: 1; }
+header > div:last-child, footer > div:last-child { text-align: right; }
+footer { display: flex; padding-top: ${SIZES.footerPadding}px; border-top: ${SIZES.border}px solid ${colors.divider}; }
+footer > div:first-child { flex: 1; }
+footer > div:last-child { width: ${SIZES.footerInfoWidth}px; }
+.block, h2 { padding-top: ${SIZES.blockGap}px; }
+h2 { padding-bottom: ${SIZES.headingGap}px; }
+.tiles { display: flex; gap: ${SIZES.tileGap}px; }
+.tile { padding: ${SIZES.tilePadding}px; border: ${SIZES.border}px solid ${colors.divider}; border-radius: 10px; }
+.shareBar { display: flex; align-items: center; gap: 2px; height: ${SIZES.shareBarHeight}px; }
+.shareBar div { height: 7px; min-width: 3px; border-radius: 4px; }
+.shareBar .low { background: ${colors.lowMarker}; }
+.shareBar .inRange { background: ${colors.inRange}; }
+.shareBar .high { background: ${colors.high}; }
+.shares { display: flex; flex-wrap: wrap; justify-content: space-between; column-gap: 6px; }
+.fact { display: flex; padding: ${SIZES.factPadding}px 0; }
+.fact > div:first-child { flex: none; width: ${SIZES.factLabelWidth}px; padding-right: ${SIZES.tileGap}px; }
+.chart { display: flex; align-items: center; gap: ${SIZES.blockGap}px; }
+.legend div { display: flex; align-items: center; gap: 6px; padding: 2px 0; }
+.legend i { flex: none; width: 12px; font-style: normal; text-align: center; }
+.legend .target { height: 10px; background: ${colors.targetBand}; }
+.legend .taken { height: 10px; border: solid ${colors.surface}; border-width: 0 3px; background: ${colors.doseBar}; }
+table { width: 100%; border-spacing: 0; table-layout: fixed; }
+th, td { padding: ${SIZES.cellPadding}px; text-align: left; vertical-align: top; border-bottom: ${SIZES.border}px solid ${colors.divider}; }
+th { vertical-align: bottom; border-color: ${colors.text}; }
+.continued td { border-color: transparent; padding-bottom: 0; }
+`;
+}
