@@ -9,6 +9,7 @@ const ESM_PACKAGES = [
   'immer',
   'uuid',
   'd3-array',
+  'd3-random',
   'internmap',
 ];
 

@@ -1,0 +1,5 @@
+/** `calls` holds the complete argument list of each `track` call. */
+export default function createFakeAnalytics() {
+  const calls = [];
+  return { calls, track: (...args) => calls.push(args) };
+}
