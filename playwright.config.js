@@ -22,7 +22,9 @@ module.exports = defineConfig({
     },
   },
   webServer: {
-    command: `npm run dev -- --port ${PORT} --strictPort`,
+    // A production build loads faster, and can be served while `npm run dev` is running.
+    command: `npm run preview -- --port ${PORT} --strictPort`,
+    timeout: 180000,
     port: PORT,
     reuseExistingServer: !process.env.CI,
   },
