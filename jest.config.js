@@ -21,7 +21,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/setupTests.js'],
   transform: {
-    '\\.jsx$': 'babel-jest',
+    '\\.(jsx|mjs)$': 'babel-jest',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join('|')})`],
