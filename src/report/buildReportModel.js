@@ -99,7 +99,6 @@ export default function buildReportModel(input) {
     profile,
     today,
     figures,
-    includesNotes: options.includesNotes,
     results: classifiedResults
       .map(({ result, target, rangeStatus }) => ({
         ...result,

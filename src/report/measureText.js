@@ -2,16 +2,21 @@
  * Upper estimates of text size. The report uses the system's sans-serif font, which JavaScript
  * cannot measure, so the widths are those of a wide font (DejaVu Sans), in em.
  */
+import { sum } from 'd3-array';
+
 const CHARACTER_CLASSES = [
-  { pattern: /[ .,:;'’!|·ijlI]/, width: 0.34 },
-  { pattern: /[()/frt-]/, width: 0.43 },
-  { pattern: /[mwMW@%#&<>=+~^ÆæŒœ]/, width: 1 },
-  { pattern: /[A-ZÀ-Þ]/, width: 0.79 },
-  // The rest of the Latin script, and the en dash.
-  { pattern: /[ -\u017F–]/, width: 0.64 },
+  { pattern: /[ .,:;'’|·ijlI]/, width: 0.34 },
+  { pattern: /[!()/frt-]/, width: 0.43 },
+  { pattern: /[mwMW@%#&<>=+~^©®±×÷¼½¾ŴŵæŒœÆ▲▼]/, width: 1 },
+  { pattern: /[A-ZÀ-ÞĄĆĘŃŹŻ]/, width: 0.79 },
+  // The rest of the Latin script, the narrow space of "9:00 AM" and the en dash.
+  { pattern: /[ -\u017F\u202F–]/, width: 0.64 },
 ];
 const OTHER_WIDTH = 1.4;
 const BOLD_FACTOR = 1.14;
+
+/** The parts of a word between which a renderer may break a line, as after a hyphen. */
+const WORD_PART = /[\p{L}\p{N}]+[^\p{L}\p{N}]?|./gu;
 
 const widthByCharacter = new Map();
 
@@ -25,30 +30,44 @@ function getCharacterWidth(character) {
   return widthByCharacter.get(character);
 }
 
-function measureWord(word) {
-  let width = 0;
-  for (const character of word) {
-    width += getCharacterWidth(character);
-  }
-  return width;
+const measureEm = text => sum(text, getCharacterWidth);
+
+const getEmSize = ({ fontSize, isBold }) =>
+  fontSize * (isBold ? BOLD_FACTOR : 1);
+
+/** The width of `text` on one line, in pixels. */
+export function measureWidth(text, textStyle) {
+  return measureEm(text) * getEmSize(textStyle);
 }
 
 /** The number of lines of `text` in a box of `width` pixels. A word wider than the box breaks. */
-export function countLines(text, width, { fontSize, isBold }) {
-  const lineWidth = width / (fontSize * (isBold ? BOLD_FACTOR : 1));
+export function countLines(text, width, textStyle) {
+  const lineWidth = width / getEmSize(textStyle);
   let lineCount = 1;
   let usedWidth = 0;
-  for (const word of text.split(' ')) {
-    const wordWidth = measureWord(word);
-    if (usedWidth > 0 && usedWidth + wordWidth > lineWidth) {
+
+  function breakLineUnlessFitting(nextWidth) {
+    if (usedWidth > 0 && usedWidth + nextWidth > lineWidth) {
       lineCount += 1;
       usedWidth = 0;
     }
-    usedWidth += wordWidth;
-    while (usedWidth > lineWidth) {
-      // A line can end up to one character short of its width.
-      lineCount += 1;
-      usedWidth -= lineWidth - OTHER_WIDTH;
+  }
+
+  function addWordPart(part) {
+    breakLineUnlessFitting(measureEm(part));
+    for (const character of part) {
+      breakLineUnlessFitting(getCharacterWidth(character));
+      usedWidth += getCharacterWidth(character);
+    }
+  }
+
+  for (const word of text.split(' ')) {
+    const wordWidth = measureEm(word);
+    breakLineUnlessFitting(wordWidth);
+    if (wordWidth > lineWidth) {
+      word.match(WORD_PART).forEach(addWordPart);
+    } else {
+      usedWidth += wordWidth;
     }
     usedWidth += getCharacterWidth(' ');
   }

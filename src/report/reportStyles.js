@@ -5,9 +5,12 @@ import { markup } from './markup';
 export const TEXT_STYLES = {
   title: { fontSize: 20, lineHeight: 24, isBold: true },
   heading: { fontSize: 14, lineHeight: 18, isBold: true },
-  figure: { fontSize: 20, lineHeight: 26, isBold: true },
-  body: { fontSize: 11, lineHeight: 15, isBold: false },
-  strong: { fontSize: 11, lineHeight: 15, isBold: true },
+  figure: { fontSize: 22, lineHeight: 28, isBold: true },
+  narrowFigure: { fontSize: 16, lineHeight: 28, isBold: true },
+  body: { fontSize: 12, lineHeight: 16, isBold: false },
+  strong: { fontSize: 12, lineHeight: 16, isBold: true },
+  label: { fontSize: 10, lineHeight: 16, isBold: true },
+  footnote: { fontSize: 10, lineHeight: 16, isBold: false },
   small: { fontSize: 10, lineHeight: 13, isBold: false },
   smallStrong: { fontSize: 10, lineHeight: 13, isBold: true },
 };
@@ -21,19 +24,20 @@ export const SIZES = {
   footerInfoWidth: 150,
   blockGap: 12,
   headingGap: 4,
-  tilePadding: 10,
+  tilePadding: 9,
   tileGap: 8,
   shareBarHeight: 16,
-  factLabelWidth: 170,
+  factLabelWidth: 160,
   factPadding: 1,
-  cellPadding: 4,
+  cellPaddingX: 4,
+  cellPaddingY: 3,
   border: 1,
 };
 
 /** The chart is drawn at `drawing` size, captured, and printed `printWidth` wide. */
 export const REPORT_CHART = {
-  drawing: { width: 460, height: 220, fontSize: 12 },
-  printWidth: 560,
+  drawing: { width: 460, height: 220, fontSize: 11 },
+  printWidth: 580,
 };
 
 const renderTextStyles = () =>
@@ -73,6 +77,8 @@ h2 { padding-bottom: ${SIZES.headingGap}px; }
 .shareBar .low { background: ${colors.lowMarker}; }
 .shareBar .inRange { background: ${colors.inRange}; }
 .shareBar .high { background: ${colors.high}; }
+.figureRow { display: flex; align-items: baseline; gap: ${SIZES.tileGap}px; }
+.figureRow .figure { flex: none; }
 .shares { display: flex; flex-wrap: wrap; justify-content: space-between; column-gap: 6px; }
 .fact { display: flex; padding: ${SIZES.factPadding}px 0; }
 .fact > div:first-child { flex: none; width: ${SIZES.factLabelWidth}px; padding-right: ${SIZES.tileGap}px; }
@@ -80,9 +86,10 @@ h2 { padding-bottom: ${SIZES.headingGap}px; }
 .legend div { display: flex; align-items: center; gap: 6px; padding: 2px 0; }
 .legend i { flex: none; width: 12px; font-style: normal; text-align: center; }
 .legend .target { height: 10px; background: ${colors.targetBand}; }
+.legend .skipped { width: 7px; height: 7px; margin: 0 2.5px; border: 1px solid ${colors.textSecondary}; border-radius: 50%; }
 .legend .taken { height: 10px; border: solid ${colors.surface}; border-width: 0 3px; background: ${colors.doseBar}; }
 table { width: 100%; border-spacing: 0; table-layout: fixed; }
-th, td { padding: ${SIZES.cellPadding}px; text-align: left; vertical-align: top; border-bottom: ${SIZES.border}px solid ${colors.divider}; }
+th, td { padding: ${SIZES.cellPaddingY}px ${SIZES.cellPaddingX}px; text-align: left; vertical-align: top; border-bottom: ${SIZES.border}px solid ${colors.divider}; }
 th { vertical-align: bottom; border-color: ${colors.text}; }
 .continued td { border-color: transparent; padding-bottom: 0; }
 `;

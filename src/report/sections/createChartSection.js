@@ -2,19 +2,19 @@ import { markup } from '../markup';
 import { REPORT_CHART } from '../reportStyles';
 import { createHeading, STATUS_SYMBOLS } from './createSection';
 
-function renderLegend(hasDoses, t) {
+function renderLegend({ hasResults, hasDoses }, t) {
+  const resultItems = Object.entries(STATUS_SYMBOLS)
+    .reverse()
+    .map(([status, symbol]) => [status, symbol, t(`rangeStatus.${status}`)]);
+  const doseItems = [
+    ['taken', '', t('doseStatus.taken')],
+    ['missed', '●', t('doseStatus.missed')],
+    ['skipped', '', t('doseStatus.skipped')],
+  ];
   const items = [
     ['target', '', t('chart.target')],
-    ...Object.entries(STATUS_SYMBOLS)
-      .reverse()
-      .map(([status, symbol]) => [status, symbol, t(`rangeStatus.${status}`)]),
-    ...(hasDoses
-      ? [
-          ['taken', '', t('doseStatus.taken')],
-          ['missed', '●', t('doseStatus.missed')],
-          ['secondary', '○', t('doseStatus.skipped')],
-        ]
-      : []),
+    ...(hasResults ? resultItems : []),
+    ...(hasDoses ? doseItems : []),
   ];
   return items.map(
     ([className, symbol, label]) =>
@@ -24,6 +24,7 @@ function renderLegend(hasDoses, t) {
 
 /** @param {string} chartDataUri The captured chart. */
 export default function createChartSection(model, chartDataUri, { t }, width) {
+  const hasResults = model.results.length > 0;
   const hasDoses = model.doses?.weeks.length > 0;
   const title = hasDoses ? t('report.chart') : t('report.chartWithoutDoses');
   const heading = createHeading(title, width);
@@ -35,7 +36,7 @@ export default function createChartSection(model, chartDataUri, { t }, width) {
     rows: [
       {
         height,
-        content: markup`<img src="${chartDataUri}" width="${printWidth}" height="${height}" alt="${title}"><div class="legend small">${renderLegend(hasDoses, t)}</div>`,
+        content: markup`<img src="${chartDataUri}" width="${printWidth}" height="${height}" alt="${title}"><div class="legend small">${renderLegend({ hasResults, hasDoses }, t)}</div>`,
       },
     ],
     render: contents =>

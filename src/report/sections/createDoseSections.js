@@ -1,9 +1,16 @@
 import { DAYS_PER_WEEK, WEEKDAYS } from '../../domain/dates';
 import { NO_VALUE } from '../../i18n/describeRecords';
-import { createLine, createTableSection, flattenNote } from './createSection';
+import {
+  createLine,
+  createTableSection,
+  flattenNote,
+  measureColumn,
+} from './createSection';
 
-const DATE_COLUMN_WIDTH = 104;
-const TOTAL_COLUMN_WIDTH = 82;
+const TOTAL_COLUMN_WIDTH = 90;
+
+/** Fewer weeks than this at the foot of a page are too few to show a pattern. */
+const MIN_START_WEEK_COUNT = 5;
 
 function createOutcomeLine({ status, entry }, { t, formatNumber }) {
   switch (status) {
@@ -13,8 +20,10 @@ function createOutcomeLine({ status, entry }, { t, formatNumber }) {
       return createLine(NO_VALUE, 'body', 'secondary');
     case 'missed':
       return createLine(t('doseStatus.missed'), 'smallStrong', 'missed');
+    case 'skipped':
+      return createLine(t('doseStatus.skipped'), 'smallStrong');
     default:
-      return createLine(t(`doseStatus.${status}`), 'small');
+      return createLine(t('doseStatus.noDosePlanned'), 'small', 'secondary');
   }
 }
 
@@ -54,36 +63,43 @@ function listTotalLines({ totalMg, knownDayCount, hasEntry }, locale) {
 
 function createWeeksSection(weeks, locale, width) {
   const { t, formatDate, formatWeekday } = locale;
-  const dayWidth =
-    (width - DATE_COLUMN_WIDTH - TOTAL_COLUMN_WIDTH) / DAYS_PER_WEEK;
+  const dateLabel = t('report.columns.week');
+  const dateLines = weeks.map(week => createLine(formatDate(week.startDate)));
+  const dateWidth = measureColumn(dateLabel, dateLines);
+  const dayWidth = (width - dateWidth - TOTAL_COLUMN_WIDTH) / DAYS_PER_WEEK;
 
   return createTableSection({
     title: t('report.doses'),
     columns: [
-      { label: t('report.columns.week'), width: DATE_COLUMN_WIDTH },
+      { label: dateLabel, width: dateWidth },
       ...WEEKDAYS.map(day => ({ label: formatWeekday(day), width: dayWidth })),
       { label: t('report.columns.total'), width: TOTAL_COLUMN_WIDTH },
     ],
-    rows: weeks.map(week => ({
+    rows: weeks.map((week, index) => ({
       cells: [
-        [createLine(formatDate(week.startDate))],
+        [dateLines[index]],
         ...WEEKDAYS.map(day => listDayLines(week.days[day - 1], locale)),
         listTotalLines(week, locale),
       ],
     })),
     footnote: t('report.doseKey'),
+    minStartRowCount: MIN_START_WEEK_COUNT,
   });
 }
 
 function createNotesSection(entries, { t, formatDate }, width) {
+  const dateLabel = t('report.columns.date');
+  const dateLines = entries.map(entry => createLine(formatDate(entry.date)));
+  const dateWidth = measureColumn(dateLabel, dateLines);
+
   return createTableSection({
     title: t('report.doseNotes'),
     columns: [
-      { label: t('report.columns.date'), width: DATE_COLUMN_WIDTH },
-      { label: t('report.columns.note'), width: width - DATE_COLUMN_WIDTH },
+      { label: dateLabel, width: dateWidth },
+      { label: t('report.columns.note'), width: width - dateWidth },
     ],
-    rows: entries.map(({ date, note }) => ({
-      cells: [[createLine(formatDate(date))], [createLine(flattenNote(note))]],
+    rows: entries.map(({ note }, index) => ({
+      cells: [[dateLines[index]], [createLine(flattenNote(note))]],
     })),
   });
 }

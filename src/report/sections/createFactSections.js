@@ -65,12 +65,13 @@ function createMethodFact({ boundaryResults, dateRange }, locale) {
   return {
     label: t('report.methodLabel'),
     text: [method, ...sentences].join(' '),
+    style: 'footnote',
   };
 }
 
-function createFactRow({ label, text }, width) {
-  const labelLines = [createLine(label, 'strong', 'secondary')];
-  const textLines = [createLine(text)];
+function createFactRow({ label, text, style }, width) {
+  const labelLines = [createLine(label, 'label', 'secondary')];
+  const textLines = [createLine(text, style)];
   return {
     height:
       2 * SIZES.factPadding +

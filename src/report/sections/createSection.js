@@ -1,14 +1,14 @@
 /**
- * A section is `{headingHeight, rows, render}`: `rows` are `{height, content}`, and
- * `render(contents)` gives the markup of the rows that share a page. Heights are upper
- * estimates in CSS pixels.
+ * A section is `{headingHeight, rows, minStartRowCount, render}`: `rows` are
+ * `{height, content}`, and `render(contents)` gives the markup of the rows that share a page.
+ * Heights are upper estimates in CSS pixels.
  */
 import { max, sum } from 'd3-array';
 import { markup } from '../markup';
-import { countLines, measureHeight } from '../measureText';
+import { countLines, measureHeight, measureWidth } from '../measureText';
 import { SIZES, TEXT_STYLES } from '../reportStyles';
 
-const CELL_INSET = 2 * SIZES.cellPadding;
+const CELL_INSET = 2 * SIZES.cellPaddingX;
 
 export const STATUS_SYMBOLS = { low: '▼', inRange: '●', high: '▲' };
 
@@ -41,6 +41,20 @@ export function fitsCell(text, columnWidth, maxLineCount) {
   );
 }
 
+export function measureLineWidth({ text, style }) {
+  return Math.ceil(measureWidth(text, TEXT_STYLES[style]));
+}
+
+const createColumnLabel = label =>
+  createLine(label, 'smallStrong', 'secondary');
+
+/** The width at which neither `label` nor any of `lines` wraps. */
+export function measureColumn(label, lines) {
+  return (
+    max([createColumnLabel(label), ...lines], measureLineWidth) + CELL_INSET
+  );
+}
+
 export function createHeading(title, width) {
   return {
     height:
@@ -64,7 +78,7 @@ function measureCells(cells, columnWidths) {
   const textHeight = max(cells, (lines, index) =>
     measureLines(lines, columnWidths[index] - CELL_INSET),
   );
-  return textHeight + CELL_INSET + SIZES.border;
+  return textHeight + 2 * SIZES.cellPaddingY + SIZES.border;
 }
 
 function createTableRow({ cells, wideLines }, columnWidths) {
@@ -86,14 +100,19 @@ function createTableRow({ cells, wideLines }, columnWidths) {
  * @param {Array<{cells: Array, wideLines: ?Array}>} table.rows A cell is an array of lines.
  *   `wideLines` span the table below their row, on the same page.
  * @param {string} [table.footnote] Repeated below the table on each page.
+ * @param {number} [table.minStartRowCount] See `paginateReport`.
  */
-export function createTableSection({ title, columns, rows, footnote }) {
+export function createTableSection({
+  title,
+  columns,
+  rows,
+  footnote,
+  minStartRowCount,
+}) {
   const columnWidths = columns.map(column => column.width);
   const tableWidth = sum(columnWidths);
   const heading = createHeading(title, tableWidth);
-  const labels = columns.map(({ label }) => [
-    createLine(label, 'smallStrong', 'secondary'),
-  ]);
+  const labels = columns.map(({ label }) => [createColumnLabel(label)]);
   const footnoteLines = footnote
     ? [createLine(footnote, 'small', 'secondary')]
     : [];
@@ -108,6 +127,7 @@ export function createTableSection({ title, columns, rows, footnote }) {
       measureCells(labels, columnWidths) +
       (footnote ? SIZES.blockGap + measureLines(footnoteLines, tableWidth) : 0),
     rows: rows.map(row => createTableRow(row, columnWidths)),
+    minStartRowCount,
     render: contents =>
       markup`${heading.content}<table>${head}<tbody>${contents}</tbody></table>${
         footnote &&
