@@ -3,7 +3,7 @@ import { SCENARIOS } from '../scenarios/scenarios';
 
 /** The query parameters of the preview, with the values that its panel offers. */
 export const OPTION_VALUES = {
-  scenario: ['firstLaunch', ...Object.keys(SCENARIOS)],
+  scenario: ['firstLaunch', 'newerVersion', ...Object.keys(SCENARIOS)],
   language: Object.keys(LANGUAGES),
   country: ['GB', 'US', 'DE'],
   failureMode: [
@@ -14,6 +14,7 @@ export const OPTION_VALUES = {
     'pdf',
     'slowPdf',
     'schedule',
+    'render',
   ],
   notificationPermission: ['denied', 'inexact'],
   fontScale: ['1.3', '2'],

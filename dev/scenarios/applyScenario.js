@@ -1,4 +1,8 @@
 import { getDatePart, toLocalDateTime } from '../../src/domain/dates';
+import {
+  FORMAT_VERSION,
+  MANIFEST_KEY,
+} from '../../src/store/persistence/storedFormat';
 import storeState from '../../test/storeState';
 import { SCENARIOS } from './scenarios';
 
@@ -13,6 +17,9 @@ async function setStoredLanguage(storage, language) {
 export default async function applyScenario(storage, { scenario, language }) {
   if (scenario === 'firstLaunch') {
     await storage.clear();
+  } else if (scenario === 'newerVersion') {
+    const manifest = { version: FORMAT_VERSION + 1 };
+    await storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
   } else if (scenario) {
     const today = getDatePart(toLocalDateTime(Date.now()));
     await storeState(storage, SCENARIOS[scenario](today));

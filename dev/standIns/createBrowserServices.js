@@ -17,6 +17,12 @@ function createNotifications({ notificationPermission, failureMode }) {
       window.alert('On a phone, this opens the system settings.');
     },
     openExactAlarmSettings: () => notifications.openSettings(),
+    // The navigator calls this while it mounts, so an error here reaches the error boundary.
+    ...(failureMode === 'render' && {
+      subscribeToPresses() {
+        throw new Error('Injected render failure');
+      },
+    }),
   });
 }
 

@@ -106,11 +106,13 @@ export const MAX_SCALE_BY_FONT_SIZE = {
   18: 1.8,
   22: 1.6,
   28: 1.4,
+  40: 1.2,
   64: 1.2,
 };
 
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 64, lineHeight: 74 },
+  displaySmall: { fontFamily: fonts.bold, fontSize: 40, lineHeight: 48 },
   title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34 },
   value: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },
   subtitle: { fontFamily: fonts.semiBold, fontSize: 22, lineHeight: 28 },

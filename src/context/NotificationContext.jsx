@@ -60,7 +60,7 @@ export function NotificationProvider({ children }) {
       const hasFailed = schedule.status === 'rejected' && reminders.length > 0;
       setStatus({ ...INITIAL_STATUS, ...permissions.value, hasFailed });
       if (hasFailed) {
-        showToast({ message: t('reminders.failedMessage'), isError: true });
+        showToast({ message: t('reminders.failedMessage'), isWarning: true });
       }
     }
     applySchedule();

@@ -4,7 +4,7 @@ import Toast from '../components/common/Toast';
 const ToastContext = createContext(null);
 
 /**
- * @returns {function(?Object): void} `showToast({message, isError, action: {label, onPress}})`
+ * @returns {function(?Object): void} `showToast({message, isWarning, action: {label, onPress}})`
  *   replaces the current toast; `showToast(null)` hides it.
  */
 export function useShowToast() {

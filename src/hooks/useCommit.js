@@ -20,7 +20,7 @@ export default function useCommit() {
       await store.commitAction(action);
     } catch (error) {
       const code = error.code === 'valueTooLarge' ? error.code : 'saveFailed';
-      showToast({ message: t(`errors.${code}`), isError: true });
+      showToast({ message: t(`errors.${code}`), isWarning: true });
       return false;
     }
     showToast(successToast);

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useRequestConfirmation } from '../context/ConfirmContext';
@@ -22,7 +22,8 @@ export default function useRecordEditor(form, saveRecord) {
   const showToast = useShowToast();
   const requestConfirmation = useRequestConfirmation();
   const { isDirty } = useFormState({ control: form.control });
-  const [runTask, isSaving] = useExclusiveTask();
+  const [runTask] = useExclusiveTask();
+  const [isSaving, setIsSaving] = useState(false);
   const isFinishedRef = useRef(false);
 
   // An earlier toast would cover the fields, and its action belongs to another screen.
@@ -54,7 +55,9 @@ export default function useRecordEditor(form, saveRecord) {
 
   /** Resolves to whether the change was stored. */
   async function commitAndClose(action, successToast) {
+    setIsSaving(true);
     const isStored = await commit(action, successToast);
+    setIsSaving(false);
     if (isStored) {
       finishEditing();
     }

@@ -11,11 +11,13 @@ import { useColors } from '../../context/ThemeContext';
  * @param {Object} props
  * @param {React.ReactNode} [props.header]
  * @param {React.ReactNode} [props.footer]
+ * @param {boolean} [props.hasFooterDivider] Marks the edge at which content is cut off.
  * @param {string} [props.statusBarFill] A key of the theme's colours.
  */
 export default function ScreenFrame({
   header,
   footer,
+  hasFooterDivider = false,
   statusBarFill = 'background',
   children,
 }) {
@@ -46,7 +48,20 @@ export default function ScreenFrame({
       >
         {header}
         <View style={styles.fill}>{children}</View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View
+            style={[
+              styles.footer,
+              {
+                borderColor: hasFooterDivider
+                  ? colors.divider
+                  : colors.transparent,
+              },
+            ]}
+          >
+            {footer}
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -61,6 +76,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
   },
   footer: {
+    borderTopWidth: 1,
     gap: spacing.sm,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,

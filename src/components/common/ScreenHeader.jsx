@@ -38,6 +38,7 @@ export default function ScreenHeader({ title, onBack, onClose, action }) {
 
 const styles = StyleSheet.create({
   tabHeader: {
+    alignContent: 'center',
     minHeight: sizes.control + spacing.md,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -19,11 +19,11 @@ const BOTTOM_OFFSET = 136;
 /**
  * @param {Object} props
  * @param {string} props.message
- * @param {boolean} [props.isError]
+ * @param {boolean} [props.isWarning]
  * @param {{label: string, onPress: function}} [props.action]
  * @param {function(): void} props.onDismiss
  */
-export default function Toast({ message, isError, action, onDismiss }) {
+export default function Toast({ message, isWarning, action, onDismiss }) {
   const { t } = useLocale();
   const { colors, paperTheme } = useAppTheme();
   useAnnouncement(message);
@@ -37,7 +37,7 @@ export default function Toast({ message, isError, action, onDismiss }) {
     <Snackbar
       visible
       theme={paperTheme}
-      duration={isError || action ? LONG_DURATION_MS : BRIEF_DURATION_MS}
+      duration={isWarning || action ? LONG_DURATION_MS : BRIEF_DURATION_MS}
       onDismiss={onDismiss}
       // useAnnouncement speaks on both platforms; a live region would repeat it on Android.
       accessibilityLiveRegion="none"
@@ -46,9 +46,9 @@ export default function Toast({ message, isError, action, onDismiss }) {
       style={[styles.snackbar, { backgroundColor: colors.toast }]}
     >
       <View role="alert" style={styles.layout}>
-        <Row justify="space-between" style={styles.body}>
+        <Row justify="flex-end" style={styles.body}>
           <IconText
-            icon={isError ? 'alert-circle-outline' : 'check-circle-outline'}
+            icon={isWarning ? 'alert-circle-outline' : 'check-circle-outline'}
             variant="body"
             color="onToast"
             style={styles.message}
@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   content: { marginVertical: spacing.xs, marginLeft: 14, marginRight: 0 },
   layout: { flexDirection: 'row', alignItems: 'center' },
   body: { flex: 1, rowGap: 0 },
-  message: { paddingVertical: spacing.sm },
-  action: { justifyContent: 'center', marginLeft: 28 },
+  message: { flexGrow: 1, flexBasis: 180, paddingVertical: spacing.sm },
+  action: { justifyContent: 'center', paddingHorizontal: spacing.xs },
 });

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Row from '../common/Row';
 import Choice from './Choice';
 import Field from './Field';
@@ -6,6 +7,7 @@ import Field from './Field';
  * @param {Object} props Other props go to Field.
  * @param {string} props.label
  * @param {boolean} [props.isLabelHidden]
+ * @param {boolean} [props.hasTwoColumns]
  * @param {Array<{value: string, label: string, icon: ?string}>} props.options
  * @param {?string} props.value
  * @param {function(string): void} props.onChange
@@ -16,7 +18,7 @@ export default function ChoiceGroup({
   options,
   value,
   onChange,
-  choiceStyle,
+  hasTwoColumns = false,
   ...fieldProps
 }) {
   return (
@@ -29,10 +31,14 @@ export default function ChoiceGroup({
             icon={option.icon}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
-            style={choiceStyle}
+            style={hasTwoColumns && styles.column}
           />
         ))}
       </Row>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { minWidth: '48.5%' },
+});

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { isSameMedication } from '../../domain/dosePlans';
-import { halfWidth } from '../common/Row';
 import Checkbox from './Checkbox';
 import ChoiceGroup from './ChoiceGroup';
 import NumberField from './NumberField';
@@ -47,7 +46,7 @@ export default function MedicationFields({ control, prefix = '' }) {
             isSameMedication(name, medication.value.trim()),
           )}
           onChange={medication.onChange}
-          choiceStyle={halfWidth}
+          hasTwoColumns
         />
       </View>
       <View>

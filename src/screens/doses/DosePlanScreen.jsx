@@ -1,6 +1,5 @@
-import { range } from 'd3-array';
-import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { v4 as createId } from 'uuid';
 import AppText from '../../components/common/AppText';
@@ -27,15 +26,17 @@ import PlanDoseFields from './PlanDoseFields';
 import PlanList from './PlanList';
 import PlanReview from './PlanReview';
 
-/** The form always holds seven amounts, so that trying another pattern loses none. */
+const BLANK_AMOUNTS = Array(DAYS_PER_WEEK).fill('');
+
+/** The form always holds seven amounts; the pattern decides how many of them count. */
 function createFormValues(plan, startDate, formatNumber) {
   const dosesMg = plan ? getDosesStartingOn(plan, startDate) : [];
   return {
     id: createId(),
     startDate,
     pattern: plan?.pattern ?? PLAN_PATTERNS[0],
-    dosesMg: range(DAYS_PER_WEEK).map(index =>
-      index < dosesMg.length ? formatNumber(dosesMg[index]) : '',
+    dosesMg: BLANK_AMOUNTS.map((blank, index) =>
+      index < dosesMg.length ? formatNumber(dosesMg[index]) : blank,
     ),
   };
 }
@@ -67,12 +68,20 @@ export default function DosePlanScreen({ route }) {
   });
   const { control } = form;
   const editor = useRecordEditor(form, savePlan);
-  const { field: pattern } = useController({
-    control,
-    name: 'pattern',
-    rules: { deps: 'dosesMg' },
-  });
+  const pattern = useWatch({ control, name: 'pattern' });
+  const amountsByPatternRef = useRef({});
   const startDate = useFieldController(control, 'startDate');
+
+  // Each pattern keeps its own amounts: carrying them over would propose a plan.
+  function changePattern(nextPattern) {
+    const amountsByPattern = amountsByPatternRef.current;
+    amountsByPattern[pattern] = [...form.getValues('dosesMg')];
+    form.clearErrors();
+    form.setValue('pattern', nextPattern, { shouldDirty: true });
+    form.setValue('dosesMg', amountsByPattern[nextPattern] ?? BLANK_AMOUNTS, {
+      shouldDirty: true,
+    });
+  }
 
   async function savePlan(plan) {
     const isConfirmed = await requestConfirmation({
@@ -103,8 +112,8 @@ export default function DosePlanScreen({ route }) {
           value,
           label: t(`plan.pattern.${value}`),
         }))}
-        value={pattern.value}
-        onChange={pattern.onChange}
+        value={pattern}
+        onChange={changePattern}
       />
       <PlanDoseFields control={control} />
       <DateField

@@ -7,6 +7,9 @@ import { useLocale } from '../../context/LocaleContext';
 import useFieldController from '../../hooks/useFieldController';
 import useTabletHint from './useTabletHint';
 
+/** A longer amount, such as 11.25, would not fit between the buttons at the largest size. */
+const MAX_LARGE_AMOUNT_LENGTH = 3;
+
 export default function TakenAmountField({ control, onEdit }) {
   const { t } = useLocale();
   const { field, errorText } = useFieldController(control, 'takenMg', {
@@ -23,7 +26,12 @@ export default function TakenAmountField({ control, onEdit }) {
         field={field}
         label={t('dose.taken')}
         hasError={Boolean(errorText)}
-        variant="display"
+        variant={
+          field.value.length > MAX_LARGE_AMOUNT_LENGTH
+            ? 'displaySmall'
+            : 'display'
+        }
+        style={styles.stepper}
       />
       <FieldMessage
         errorText={errorText}
@@ -35,5 +43,6 @@ export default function TakenAmountField({ control, onEdit }) {
 }
 
 const styles = StyleSheet.create({
+  stepper: { minHeight: 80 },
   message: { alignSelf: 'center' },
 });

@@ -20,19 +20,18 @@ export default function DoseCard() {
     endDate: today,
   };
   const doseDays = useSelector(state => selectDoseDays(state, dateRange));
-  const shownDays = doseDays.slice(
-    shouldShowYesterday(doseDays.at(-2), now) ? -2 : -1,
-  );
+  const showsYesterday = shouldShowYesterday(doseDays.at(-2), now);
+  const shownDays = doseDays.slice(showsYesterday ? -2 : -1);
 
   return (
     <Card style={styles.card}>
-      {shownDays.map(doseDay => (
-        <DoseDayRow
-          key={doseDay.date}
-          doseDay={doseDay}
-          isOneOfTwo={shownDays.length > 1}
-        />
-      ))}
+      {showsYesterday && (
+        <>
+          <DoseDayRow doseDay={shownDays[0]} isOneOfTwo />
+          <Divider />
+        </>
+      )}
+      <DoseDayRow doseDay={doseDays.at(-1)} isOneOfTwo={showsYesterday} />
       <PlanQuestion />
       <WeekStrip doseDays={doseDays} />
       <Divider />

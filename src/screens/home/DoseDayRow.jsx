@@ -9,6 +9,7 @@ import IconCircle from '../../components/common/IconCircle';
 import Quantity from '../../components/common/Quantity';
 import Row from '../../components/common/Row';
 import { DOSE_STATUS_APPEARANCE } from '../../config/icons';
+import { sizes } from '../../config/theme';
 import { getInstant, getNow, useToday } from '../../context/ClockContext';
 import { useLocale } from '../../context/LocaleContext';
 import useCommit from '../../hooks/useCommit';
@@ -74,7 +75,7 @@ export default function DoseDayRow({ doseDay, isOneOfTwo }) {
   const commit = useCommit();
   const [runTask] = useExclusiveTask();
   const medication = useSelector(state => selectProfile(state).medicationName);
-  const { date, status, plannedMg } = doseDay;
+  const { date, entry, status, plannedMg } = doseDay;
   const keys = date === today ? KEYS.today : KEYS.yesterday;
 
   function markAsTaken() {
@@ -104,20 +105,26 @@ export default function DoseDayRow({ doseDay, isOneOfTwo }) {
 
   return (
     <Row justify="space-between">
-      <View accessible style={styles.amount}>
+      <View
+        accessible
+        style={isOneOfTwo ? styles.stackedAmount : styles.amount}
+      >
         <AppText variant="label" color="textSecondary">
           {t(keys.title, { medication })}
         </AppText>
         <DoseAmount doseDay={doseDay} />
       </View>
-      {status === 'taken' && (
-        <Badge
-          label={t('doseStatus.taken')}
-          {...DOSE_STATUS_APPEARANCE.taken}
-        />
-      )}
-      {(status === 'missed' || status === 'skipped') && (
-        <IconCircle {...DOSE_STATUS_APPEARANCE[status]} />
+      {entry && (
+        <View style={styles.outcome}>
+          {status === 'taken' ? (
+            <Badge
+              label={t('doseStatus.taken')}
+              {...DOSE_STATUS_APPEARANCE.taken}
+            />
+          ) : (
+            <IconCircle {...DOSE_STATUS_APPEARANCE[status]} />
+          )}
+        </View>
       )}
       {canMarkAsTaken && (
         <Button
@@ -144,5 +151,9 @@ export default function DoseDayRow({ doseDay, isOneOfTwo }) {
 const styles = StyleSheet.create({
   // Takes the spare width while the button shares its line.
   amount: { flexGrow: 1000, maxWidth: '100%' },
+  // With two days, an outcome takes exactly the button's space, so that logging yesterday does
+  // not move today's button under the finger.
+  stackedAmount: { width: '100%' },
+  outcome: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   button: { flexGrow: 1 },
 });

@@ -105,6 +105,7 @@ export default function InrFormScreen({ navigation, route }) {
       inrResultSaved({ record, previousRecord, now: getNow() }),
       {
         message: t(`inr.saved.${rangeStatus}`, { value }),
+        isWarning: rangeStatus !== 'inRange',
         action: canAddAnother ? addAnother : undefined,
       },
     );

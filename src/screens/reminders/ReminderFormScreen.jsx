@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { halfWidth } from '../../components/common/Row';
 import ChoiceField from '../../components/forms/ChoiceField';
 import ChoiceGroup from '../../components/forms/ChoiceGroup';
 import FormScreen from '../../components/forms/FormScreen';
@@ -99,7 +98,7 @@ export default function ReminderFormScreen({ route }) {
         }))}
         value={type}
         onChange={changeType}
-        choiceStyle={halfWidth}
+        hasTwoColumns
       />
       <ChoiceField
         control={control}
@@ -110,7 +109,7 @@ export default function ReminderFormScreen({ route }) {
           value,
           label: t(`reminders.recurrence.${value}`),
         }))}
-        choiceStyle={halfWidth}
+        hasTwoColumns
       />
       {recurrence === 'weekdays' && <WeekdaysField control={control} />}
       {recurrence === 'once' && <OneOffDateField control={control} />}

@@ -7,11 +7,16 @@ import Row from '../../components/common/Row';
 import { lightColors, radius, spacing } from '../../config/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { joinDetails } from '../../i18n/createFormatters';
+import {
+  describeDaysCounted,
+  describeDaysExcluded,
+} from '../../i18n/describeRecords';
 import { REPORT_CHART } from '../../report/reportStyles';
 
 /** The chart as it will be printed, in light colours in both themes. `chartRef` is captured. */
 export default function ReportPreview({ summary, includesDoses, chartRef }) {
-  const { t, formatPercent } = useLocale();
+  const locale = useLocale();
+  const { t, formatPercent } = locale;
   const { ttrPercent } = summary.ttr;
   const geometry = useChartGeometry({
     summary,
@@ -33,6 +38,18 @@ export default function ReportPreview({ summary, includesDoses, chartRef }) {
           )}
         </AppText>
       </Row>
+      {ttrPercent !== null && (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={styles.coverage}
+        >
+          {joinDetails(
+            describeDaysCounted(summary, locale),
+            describeDaysExcluded(summary, locale),
+          )}
+        </AppText>
+      )}
       <View style={styles.paper}>
         <View ref={chartRef} collapsable={false} style={styles.capture}>
           <TrendChart
@@ -48,6 +65,7 @@ export default function ReportPreview({ summary, includesDoses, chartRef }) {
 
 const styles = StyleSheet.create({
   header: { rowGap: 0 },
+  coverage: { marginTop: -spacing.sm, textAlign: 'right' },
   paper: {
     marginHorizontal: -spacing.sm,
     marginBottom: -spacing.sm,

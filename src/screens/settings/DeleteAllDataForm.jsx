@@ -40,7 +40,7 @@ export default function DeleteAllDataForm({ deleteRecords, onBack }) {
       await deleteRecords();
       showToast({ message: t('deleteAll.deleted') });
     } catch {
-      showToast({ message: t('deleteAll.failed'), isError: true });
+      showToast({ message: t('deleteAll.failed'), isWarning: true });
     }
   }
 

@@ -15,7 +15,7 @@ import { getResultDate } from '../../domain/inrResults';
 import { joinDetails } from '../../i18n/createFormatters';
 import ChartLegend from './ChartLegend';
 
-const CHART_HEIGHT = 232;
+const CHART_HEIGHT = 244;
 const AXIS_FONT_SIZE = typography.legend.fontSize;
 
 /** The width on a typical phone, used until the card has been measured. */
