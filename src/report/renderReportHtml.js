@@ -31,12 +31,17 @@ export default function renderReportHtml({
   const contentSize = getContentSize(paper);
   const { width, height } = contentSize;
   const frame = createPageFrame(model, locale, width);
-  const { facts, treatmentHistory } = createFactSections(model, locale, width);
+  const { facts, method, treatmentHistory } = createFactSections(
+    model,
+    locale,
+    width,
+  );
   const pages = paginateReport(
     [
       createTilesSection(model, locale, width),
       facts,
       createChartSection(model, chartDataUri, locale, width),
+      method,
       createResultsSection(model, locale, width),
       ...createDoseSections(model, locale, width),
       treatmentHistory,

@@ -10,7 +10,6 @@ export const TEXT_STYLES = {
   body: { fontSize: 12, lineHeight: 16, isBold: false },
   strong: { fontSize: 12, lineHeight: 16, isBold: true },
   label: { fontSize: 10, lineHeight: 16, isBold: true },
-  footnote: { fontSize: 10, lineHeight: 16, isBold: false },
   small: { fontSize: 10, lineHeight: 13, isBold: false },
   smallStrong: { fontSize: 10, lineHeight: 13, isBold: true },
 };
@@ -27,7 +26,6 @@ export const SIZES = {
   tilePadding: 9,
   tileGap: 8,
   shareBarHeight: 16,
-  factLabelWidth: 160,
   factPadding: 1,
   cellPaddingX: 4,
   cellPaddingY: 3,
@@ -36,7 +34,7 @@ export const SIZES = {
 
 /** The chart is drawn at `drawing` size, captured, and printed `printWidth` wide. */
 export const REPORT_CHART = {
-  drawing: { width: 460, height: 220, fontSize: 11 },
+  drawing: { width: 460, height: 210, fontSize: 11 },
   printWidth: 580,
 };
 
@@ -80,8 +78,9 @@ h2 { padding-bottom: ${SIZES.headingGap}px; }
 .figureRow { display: flex; align-items: baseline; gap: ${SIZES.tileGap}px; }
 .figureRow .figure { flex: none; }
 .shares { display: flex; flex-wrap: wrap; justify-content: space-between; column-gap: 6px; }
-.fact { display: flex; padding: ${SIZES.factPadding}px 0; }
-.fact > div:first-child { flex: none; width: ${SIZES.factLabelWidth}px; padding-right: ${SIZES.tileGap}px; }
+.fact, .method { display: flex; gap: ${SIZES.tileGap}px; }
+.fact { padding: ${SIZES.factPadding}px 0; }
+.fact > :first-child, .method > :first-child { flex: none; }
 .chart { display: flex; align-items: center; gap: ${SIZES.blockGap}px; }
 .legend div { display: flex; align-items: center; gap: 6px; padding: 2px 0; }
 .legend i { flex: none; width: 12px; font-style: normal; text-align: center; }

@@ -1,3 +1,4 @@
+import { max } from 'd3-array';
 import { getTimePart } from '../../domain/dates';
 import { getResultDate } from '../../domain/inrResults';
 import { MAX_PAIR_GAP_DAYS } from '../../domain/resultPairs';
@@ -9,6 +10,7 @@ import {
   createLine,
   createTableSection,
   measureLines,
+  measureLineWidth,
   renderLines,
 } from './createSection';
 import { listPlanFacts, listTargetFacts } from './treatmentFacts';
@@ -49,7 +51,7 @@ function createExtremesFact({ lowest, highest }, { t, formatDate, formatInr }) {
 }
 
 /** The method, and the results outside the period that a clinician needs to reproduce the TTR. */
-function createMethodFact({ boundaryResults, dateRange }, locale) {
+function createMethodRow({ boundaryResults, dateRange }, locale, width) {
   const { t, formatDate, formatInr, formatTime } = locale;
   const sentences = boundaryResults.map(result => {
     const isEarlier = getResultDate(result) < dateRange.startDate;
@@ -62,30 +64,48 @@ function createMethodFact({ boundaryResults, dateRange }, locale) {
     });
   });
   const method = t('report.method', { maxDays: MAX_PAIR_GAP_DAYS });
+  const label = createLine(t('report.methodLabel'), 'smallStrong', 'secondary');
+  const text = createLine(
+    [method, ...sentences].join(' '),
+    'small',
+    'secondary',
+  );
   return {
-    label: t('report.methodLabel'),
-    text: [method, ...sentences].join(' '),
-    style: 'footnote',
+    height: measureLines(
+      [text],
+      width - measureLineWidth(label) - SIZES.tileGap,
+    ),
+    content: markup`<div class="method">${renderLines([label, text])}</div>`,
   };
 }
 
-function createFactRow({ label, text, style }, width) {
-  const labelLines = [createLine(label, 'label', 'secondary')];
-  const textLines = [createLine(text, style)];
-  return {
-    height:
-      2 * SIZES.factPadding +
-      Math.max(
-        measureLines(labelLines, SIZES.factLabelWidth - SIZES.tileGap),
-        measureLines(textLines, width - SIZES.factLabelWidth),
-      ),
-    content: markup`<div class="fact"><div>${renderLines(labelLines)}</div><div>${renderLines(textLines)}</div></div>`,
-  };
+const createFactLabel = label => createLine(label, 'label', 'secondary');
+
+/** Rows whose labels share one column, as wide as the longest of them. */
+function listFactRows(facts, width) {
+  const labelWidth = Math.min(
+    TREATMENT_LABEL_WIDTH,
+    max(facts, ({ label }) => measureLineWidth(createFactLabel(label))),
+  );
+  return facts.map(({ label, text }) => {
+    const labelLines = [createFactLabel(label)];
+    const textLines = [createLine(text)];
+    return {
+      height:
+        2 * SIZES.factPadding +
+        Math.max(
+          measureLines(labelLines, labelWidth),
+          measureLines(textLines, width - labelWidth - SIZES.tileGap),
+        ),
+      content: markup`<div class="fact"><div style="width: ${labelWidth}px">${renderLines(labelLines)}</div><div>${renderLines(textLines)}</div></div>`,
+    };
+  });
 }
 
 /**
- * @returns {{facts: Object, treatmentHistory: Object}} The facts of page 1, and the table of all
- *   targets and plans, which has rows only when they do not all fit among the facts.
+ * @returns {{facts: Object, method: Object, treatmentHistory: Object}} The facts and the method of
+ *   page 1, and the table of all targets and plans, which has rows only when they do not all
+ *   fit among the facts.
  */
 export default function createFactSections(model, locale, width) {
   const { t } = locale;
@@ -106,11 +126,11 @@ export default function createFactSections(model, locale, width) {
     ...(isAbridged ? abridgedFacts : treatmentFacts),
     ...(doses ? listDoseFacts(doses, locale) : []),
     figures.tests.count > 0 && createExtremesFact(figures.tests, locale),
-    createMethodFact(figures, locale),
   ].filter(Boolean);
 
   return {
-    facts: createBlockSection(facts.map(fact => createFactRow(fact, width))),
+    facts: createBlockSection(listFactRows(facts, width)),
+    method: createBlockSection([createMethodRow(figures, locale, width)]),
     treatmentHistory: createTableSection({
       title: t('report.treatmentHistory'),
       columns: [
