@@ -1,4 +1,4 @@
-export const MAX_DECIMAL_PLACES = 2;
+const MAX_DECIMAL_PLACES = 2;
 
 // Arabic-Indic, Persian and full-width digits. Each block starts at a multiple of 16.
 const NON_LATIN_DIGIT = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;

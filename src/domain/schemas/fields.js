@@ -1,6 +1,7 @@
 /**
  * Field schemas accept both what a user typed and what they produce themselves, so a form and
- * the store share one schema. Every error message is a key of `errors` in the locale files.
+ * the store share one schema. Every error that a user can cause is a key of `errors` in the
+ * locale files.
  */
 import { z } from 'zod';
 import {
@@ -16,12 +17,16 @@ import { parseDecimal } from '../parseDecimal';
 z.config({ jitless: true });
 
 // Control characters other than a line feed, and unpaired surrogates.
-const UNSUPPORTED_CHARACTER = /(?!\n)[\p{Cc}\p{Cs}]/gu;
+const UNSUPPORTED_CHARACTER = /(?!\n)[\p{Cc}\p{Cs}]/u;
 
 function cleanText(text) {
-  return text
-    .replace(/\r\n?/g, '\n')
-    .replace(UNSUPPORTED_CHARACTER, '')
+  // A tab becomes a space, since removing it would join the numbers on either side.
+  const characters = [...text.replace(/\r\n?/g, '\n').replace(/\t/g, ' ')];
+  // Babel's version of the pattern also matches the character before an unpaired surrogate,
+  // so each character is tested alone.
+  return characters
+    .filter(character => !UNSUPPORTED_CHARACTER.test(character))
+    .join('')
     .normalize('NFC')
     .trim();
 }
@@ -63,6 +68,8 @@ export const dateField = z.iso
 
 export const dateTimeField = z.iso
   .datetime({ local: true, precision: -1, error: 'dateRequired', abort: true })
+  // `local: true` also accepts a UTC instant, which is not a wall-clock time.
+  .refine(dateTime => !dateTime.endsWith('Z'), 'dateRequired')
   .refine(dateTime => dateTime >= EARLIEST_DATE, 'dateTooEarly');
 
 export const doseField = createDecimalField(
