@@ -12,6 +12,12 @@ import {
 } from './storedFormat';
 import { writeEntries } from './writeState';
 
+function checkKeysArePresent(entries, keys) {
+  for (const key of keys) {
+    assertStructure(key in entries, `${key} is missing`);
+  }
+}
+
 function checkManifest(entries, version) {
   const manifest = entries[MANIFEST_KEY];
   assertStructure(
@@ -25,9 +31,7 @@ function checkManifest(entries, version) {
     );
   }
   assertStructure(Array.isArray(manifest.keys), `${MANIFEST_KEY} has no keys`);
-  for (const key of manifest.keys) {
-    assertStructure(key in entries, `${key} is missing`);
-  }
+  checkKeysArePresent(entries, manifest.keys);
 }
 
 /**
@@ -47,10 +51,12 @@ export default async function loadState(
   }
   checkManifest(storedEntries, version);
 
-  const isOutdated = storedEntries[MANIFEST_KEY].version < version;
+  const storedManifest = storedEntries[MANIFEST_KEY];
   const entries = await createMigrate(migrations)(storedEntries, version);
   const state = toState(entries);
-  if (isOutdated) {
+  if (storedManifest.version < version) {
+    // One transaction cannot remove a key, so a dropped key would return at the next start.
+    checkKeysArePresent(entries, storedManifest.keys);
     const manifest = createManifest(entries, version);
     await writeEntries(storage, { ...entries, [MANIFEST_KEY]: manifest });
   }

@@ -3,7 +3,7 @@ import StorageError from './StorageError';
 
 export const FORMAT_VERSION = 1;
 
-/** `MIGRATIONS[n]` converts the entries of version n - 1 to those of version n. */
+/** `MIGRATIONS[n]` converts the entries of version n - 1 to version n, keeping every key. */
 export const MIGRATIONS = {};
 
 /** Holds `{version, keys}`. redux-persist's `createMigrate` reads the version from this key. */
