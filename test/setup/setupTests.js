@@ -1,7 +1,12 @@
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 // Hermes has no Intl.PluralRules, so the tests depend on the app's polyfill too.
 delete Intl.PluralRules;
+
+// The preset reports version 1000, for which React Navigation uses a deprecated API and warns.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 jest.mock(
   'react-native-safe-area-context',
