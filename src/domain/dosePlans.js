@@ -1,5 +1,5 @@
 /** Every function takes `dosePlans` sorted by `startDate`. */
-import { sum } from 'd3-array';
+import { bisector, sum } from 'd3-array';
 import { listDates } from './dateRanges';
 import {
   addDays,
@@ -12,13 +12,15 @@ import {
 export const DOSE_COUNT_BY_PATTERN = { daily: 1, alternating: 2, weekly: 7 };
 export const PLAN_PATTERNS = Object.keys(DOSE_COUNT_BY_PATTERN);
 
+const startDateBisector = bisector(plan => plan.startDate);
+
 export function isSameMedication(firstName, secondName) {
   return firstName.toLowerCase() === secondName.toLowerCase();
 }
 
 /** The latest plan that starts on or before `date`, for any medication. */
 export function findPlan(dosePlans, date) {
-  return dosePlans.findLast(plan => plan.startDate <= date);
+  return dosePlans[startDateBisector.right(dosePlans, date) - 1];
 }
 
 /** The plan in force on `date`, unless it is for another medication than `medicationName`. */
