@@ -38,6 +38,15 @@ describe('amounts', () => {
     expect(storage.writes).toEqual([]);
   });
 
+  test('a plan for another medication prefills none', async () => {
+    await openDoseForm({
+      profile: buildProfile({ medicationName: 'Acenocoumarol' }),
+    });
+
+    expect(getField('Dose taken')).toHaveDisplayValue('');
+    expect(getField('Planned dose')).toHaveDisplayValue('');
+  });
+
   test('an amount off the 0.25 mg steps or above 50 mg is rejected', async () => {
     await openDoseForm();
 
@@ -46,8 +55,8 @@ describe('amounts', () => {
     await pressButton('Save dose');
 
     expect(listErrors()).toEqual([
-      'The dose must be in steps of 0.25 mg.',
-      'The dose must be between 0 and 50 mg.',
+      'Enter the amount in steps of 0.25 mg.',
+      'Enter an amount between 0 and 50 mg.',
     ]);
   });
 

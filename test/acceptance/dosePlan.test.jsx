@@ -1,7 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
-import { buildDoseEntry, buildDosePlan, buildProfile } from '../builders';
+import {
+  buildDoseEntry,
+  buildDosePlan,
+  buildProfile,
+  buildResult,
+} from '../builders';
 import {
   readRecords,
+  restartApp,
   returnToForeground,
   startApp,
   TODAY,
@@ -13,6 +19,7 @@ import {
   getField,
   listErrors,
   listLabels,
+  logInr,
   pickDate,
   pressButton,
   pressButtons,
@@ -167,4 +174,53 @@ test('with a single tablet strength, the form shows the tablet count', async () 
   await enterText('Every day', '7.5');
 
   expect(screen.getByText('1½ tablets of 5 mg')).toBeOnTheScreen();
+});
+
+describe('the plan question', () => {
+  const QUESTION = 'Has your care team changed your plan?';
+
+  test('follows a new result, even one in range', async () => {
+    await startApp({ dosePlans: [buildWeeklyPlan()] });
+    expect(screen.queryByText(QUESTION)).toBeNull();
+
+    await logInr('2.5');
+
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  });
+
+  test('is not asked for a result that is older than the plan', async () => {
+    await startApp({
+      dosePlans: [buildDosePlan({ updatedAt: '2027-01-05T10:00:00.000Z' })],
+      results: [
+        buildResult({
+          measuredAt: '2027-01-04T09:00',
+          updatedAt: '2027-01-09T10:00:00.000Z',
+        }),
+      ],
+    });
+
+    expect(getButton('Mark as taken')).toBeOnTheScreen();
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  test('stays answered after No and a restart', async () => {
+    const services = await startApp({ dosePlans: [buildWeeklyPlan()] });
+    await logInr('2.5');
+
+    await pressButton('No');
+    await restartApp(services);
+
+    expect(getButton('Your plan from 28 Dec')).toBeOnTheScreen();
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  test('is settled by saving a plan through Update', async () => {
+    await startApp({ dosePlans: [buildWeeklyPlan()] });
+    await logInr('2.5');
+
+    await pressButtons('Update', 'Save plan', 'This is correct');
+
+    expect(getButton('Your plan from 10 Jan')).toBeOnTheScreen();
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
 });

@@ -26,7 +26,7 @@ describe('invalid input', () => {
       '1e1': 'Use digits only, with at most one point or comma.',
       '-2': 'Enter the number without a minus sign.',
       2.456: 'Use at most two decimal places.',
-      0.49: 'INR must be between 0.5 and 15.0.',
+      0.49: 'Enter an INR between 0.5 and 15.0.',
     };
     await startApp();
     await logInr('');

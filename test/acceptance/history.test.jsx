@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
 import { FlatList } from 'react-native';
 import { addDays } from '../../src/domain/dates';
-import { buildDoseEntry, buildResult } from '../builders';
+import { LANGUAGES } from '../../src/i18n/languages';
+import { buildDoseEntry, buildProfile, buildResult } from '../builders';
 import { dispatchEvents, readRecords, startApp, TODAY } from './helpers/app';
 import {
   enterText,
@@ -80,6 +81,21 @@ test('an edit changes the result in place and keeps its other fields', async () 
   expect(listResultRows()).toEqual([expect.stringContaining('INR 2.9')]);
   expect((await readRecords(services)).results).toEqual([
     { ...result, inr: 2.9, updatedAt: expect.stringContaining(TODAY) },
+  ]);
+});
+
+test('in German, an unchanged edit keeps the decimals of the result', async () => {
+  const { tabs, inr } = LANGUAGES.de.translation;
+  const services = await startApp({
+    profile: buildProfile({ language: 'de' }),
+    results: [buildResult({ inr: 2.55, ptSeconds: 28.5 })],
+  });
+
+  await openTab(tabs.history);
+  await pressButtons(/^INR 2,55/, inr.save);
+
+  expect((await readRecords(services)).results).toMatchObject([
+    { inr: 2.55, ptSeconds: 28.5, updatedAt: expect.stringContaining(TODAY) },
   ]);
 });
 

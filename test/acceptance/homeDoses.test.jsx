@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import {
-  buildDoseEntry,
-  buildDosePlan,
-  buildProfile,
-  buildResult,
-} from '../builders';
+import { buildDoseEntry, buildDosePlan, buildProfile } from '../builders';
 import {
   advanceClock,
   readRecords,
-  restartApp,
   startApp,
   TODAY,
   YESTERDAY,
@@ -18,7 +12,6 @@ import {
   getButton,
   getField,
   listLabels,
-  logInr,
   pressButton,
   pressButtons,
   queryButton,
@@ -197,54 +190,5 @@ describe('just after midnight', () => {
     await pressButton('Log dose');
 
     expect(screen.getByText(/choose Yesterday/)).toBeOnTheScreen();
-  });
-});
-
-describe('the plan question', () => {
-  const QUESTION = 'Has your care team changed your plan?';
-
-  test('follows a new result, even one in range', async () => {
-    await startWithPlan();
-    expect(screen.queryByText(QUESTION)).toBeNull();
-
-    await logInr('2.5');
-
-    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
-  });
-
-  test('is not asked for a result that is older than the plan', async () => {
-    await startApp({
-      dosePlans: [buildDosePlan({ updatedAt: '2027-01-05T10:00:00.000Z' })],
-      results: [
-        buildResult({
-          measuredAt: '2027-01-04T09:00',
-          updatedAt: '2027-01-09T10:00:00.000Z',
-        }),
-      ],
-    });
-
-    expect(getButton('Mark as taken')).toBeOnTheScreen();
-    expect(screen.queryByText(QUESTION)).toBeNull();
-  });
-
-  test('stays answered after No and a restart', async () => {
-    const services = await startWithPlan();
-    await logInr('2.5');
-
-    await pressButton('No');
-    await restartApp(services);
-
-    expect(getButton('Your plan from 28 Dec')).toBeOnTheScreen();
-    expect(screen.queryByText(QUESTION)).toBeNull();
-  });
-
-  test('is settled by saving a plan through Update', async () => {
-    await startWithPlan();
-    await logInr('2.5');
-
-    await pressButtons('Update', 'Save plan', 'This is correct');
-
-    expect(getButton('Your plan from 10 Jan')).toBeOnTheScreen();
-    expect(screen.queryByText(QUESTION)).toBeNull();
   });
 });

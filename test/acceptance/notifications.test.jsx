@@ -18,7 +18,6 @@ import {
   openTab,
   pressButton,
   pressButtons,
-  queryButton,
   queryHeading,
   selectRadio,
 } from './helpers/controls';
@@ -158,15 +157,15 @@ describe('tapping a notification', () => {
     expect(getField('INR result')).toHaveDisplayValue('2.4');
   });
 
-  test('during a confirmation, the matching form is open once the dialog has closed', async () => {
+  test('during a confirmation, confirming closes the saved form and not the new one', async () => {
     const services = await startApp();
     await logInr('6.0');
 
     await pressNotification(services, 'dose');
-    if (queryButton('Yes, save 6.0')) {
-      await pressButton('Yes, save 6.0');
-    }
-
+    await pressButton('Yes, save 6.0');
     expect(queryHeading('Log dose')).toBeOnTheScreen();
+    await pressButton('Close');
+
+    expect(screen.getByLabelText(/^Latest INR 6\.0/)).toBeOnTheScreen();
   });
 });

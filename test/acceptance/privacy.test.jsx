@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { LANGUAGES } from '../../src/i18n/languages';
 import { buildProfile, buildReminder } from '../builders';
 import createFakeServices from '../fakes/createFakeServices';
-import { readRecords, renderApp, startApp } from './helpers/app';
+import {
+  dispatchEvents,
+  readRecords,
+  renderApp,
+  startApp,
+} from './helpers/app';
 import {
   completeOnboarding,
   deleteAllData,
@@ -76,6 +81,21 @@ describe('Delete all data', () => {
     await deleteAllData();
 
     expect(pdf.files).toEqual([]);
+  });
+
+  test('a write that is still pending brings nothing back', async () => {
+    const { storage } = await openSettings();
+    const { setMany } = storage;
+    let finishWrite;
+    storage.setMany = values =>
+      new Promise(resolve => (finishWrite = () => resolve(setMany(values))));
+    await pressControl('switch', /^Anonymous usage/);
+
+    await deleteAllData();
+    await dispatchEvents(finishWrite);
+
+    expect(queryHeading('Welcome to Melilot')).toBeOnTheScreen();
+    expect(storage.values).toEqual({});
   });
 
   test('a new diary starts without any earlier record', async () => {

@@ -80,16 +80,20 @@ test('correcting a past period changes it in place', async () => {
   ]);
 });
 
-test('bounds outside 1.0 to 5.0 are rejected', async () => {
-  const { storage } = await openTargetScreen();
+test.each([
+  ['0.9', '3'],
+  ['2', '5.1'],
+])(
+  'the bounds %s and %s are rejected for exceeding 1.0 to 5.0',
+  async (low, high) => {
+    const { storage } = await openTargetScreen();
 
-  await saveTarget(/^Changed from today/, '0.9', '5.1');
+    await saveTarget(/^Changed from today/, low, high);
 
-  expect(listErrors()).toEqual(
-    Array(2).fill('Enter a value between 1.0 and 5.0.'),
-  );
-  expect(storage.writes).toEqual([]);
-});
+    expect(listErrors()).toEqual(['Enter a value between 1.0 and 5.0.']);
+    expect(storage.writes).toEqual([]);
+  },
+);
 
 test('a badge uses the range of its date, and the earliest range before that', async () => {
   await startApp({
