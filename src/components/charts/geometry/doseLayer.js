@@ -25,7 +25,7 @@ const BAR_FILL_FRACTION = 0.72;
 /** Narrower slots are filled completely, since a gap would be less than a pixel. */
 const MIN_GAPPED_SLOT_WIDTH = 2;
 
-/** Marks of weeks and months that are closer than this merge into one. */
+/** Marks of months that are closer than this merge into one. */
 const MIN_MARK_SPACING = 8;
 
 function getBucketUnit({ startDate, endDate }) {
@@ -84,7 +84,7 @@ export default function calculateDoseLayer(summary, plot, toX) {
   );
   // A multiple of 0.5 mg keeps the axis label short.
   const maxMg = Math.ceil(max(slots, slot => slot.meanMg) * 2) / 2 || 1;
-  const markSpacing = unit === 'day' ? 0 : MIN_MARK_SPACING;
+  const markSpacing = unit === 'month' ? MIN_MARK_SPACING : 0;
 
   return {
     plot,

@@ -126,6 +126,22 @@ test('missed and skipped days have separate marks at their dates', () => {
   });
 });
 
+test('each of two consecutive weeks with a missed dose has a mark', () => {
+  const entries = listEntries({
+    '2026-12-28': 'missed',
+    '2027-01-04': 'missed',
+  });
+  expect(calculateDoses(entries, 'year1').missedPositions).toHaveLength(2);
+});
+
+test('the marks of months that would overlap merge', () => {
+  const entries = listEntries({
+    '2026-11-15': 'missed',
+    '2026-12-15': 'missed',
+  });
+  expect(calculateDoses(entries, 'all').missedPositions).toHaveLength(1);
+});
+
 test.each(['days30', 'days90', 'months6', 'year1', 'all'])(
   'the bars of %s stay in the plot and do not overlap',
   period => {
