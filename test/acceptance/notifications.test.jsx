@@ -168,4 +168,16 @@ describe('tapping a notification', () => {
 
     expect(screen.getByLabelText(/^Latest INR 6\.0/)).toBeOnTheScreen();
   });
+
+  test('during the discard question, Discard closes the changed form and not the new one', async () => {
+    const services = await startApp();
+    await pressButton('Log INR');
+    await enterText('INR result', '2.4');
+    await pressButton('Close');
+
+    await pressNotification(services, 'dose');
+    await pressButton('Discard');
+
+    expect(queryHeading('Log dose')).toBeOnTheScreen();
+  });
 });
