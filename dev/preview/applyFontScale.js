@@ -1,4 +1,4 @@
-import { MAX_SCALE_BY_FONT_SIZE } from '../../src/config/theme';
+import { typography } from '../../src/config/theme';
 
 // react-native-web marks its text elements with `dir`.
 const TEXT_SELECTOR = '#app [dir="auto"], #app input, #app textarea';
@@ -7,10 +7,14 @@ function scaleElement(element, fontScale) {
   const style = getComputedStyle(element);
   const fontSize = parseFloat(style.fontSize);
   const lineHeight = parseFloat(style.lineHeight);
-  const scale = Math.min(
-    fontScale,
-    MAX_SCALE_BY_FONT_SIZE[fontSize] ?? fontScale,
+  // An input has no line height of its own.
+  const variant = Object.values(typography).find(
+    candidate =>
+      candidate.fontFamily === style.fontFamily &&
+      candidate.fontSize === fontSize &&
+      (!lineHeight || candidate.lineHeight === lineHeight),
   );
+  const scale = Math.min(fontScale, variant?.maxScale ?? fontScale);
   element.style.fontSize = `${fontSize * scale}px`;
   element.style.lineHeight = lineHeight ? `${lineHeight * scale}px` : '';
 }

@@ -98,33 +98,31 @@ export const fonts = {
   bold: 'Inter-Bold',
 };
 
-/** The largest system text scale for each font size: small text doubles, large text grows less. */
-export const MAX_SCALE_BY_FONT_SIZE = {
-  12: 1.3,
-  14: 2,
-  16: 2,
-  18: 1.8,
-  22: 1.6,
-  28: 1.4,
-  40: 1.2,
-  64: 1.2,
-};
+function defineText(fontFamily, fontSize, lineHeight, maxScale) {
+  return { fontFamily, fontSize, lineHeight, maxScale };
+}
 
+/** `maxScale` limits the system's text scale: reading text doubles, large text grows less. */
 export const typography = {
-  display: { fontFamily: fonts.bold, fontSize: 64, lineHeight: 74 },
-  displaySmall: { fontFamily: fonts.bold, fontSize: 40, lineHeight: 48 },
-  title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34 },
-  value: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },
-  subtitle: { fontFamily: fonts.semiBold, fontSize: 22, lineHeight: 28 },
-  heading: { fontFamily: fonts.semiBold, fontSize: 18, lineHeight: 24 },
-  lead: { fontFamily: fonts.regular, fontSize: 18, lineHeight: 25 },
-  bodyStrong: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
-  bodyMedium: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },
-  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 23 },
-  label: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 20 },
-  caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
-  tab: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
-  legend: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  display: defineText(fonts.bold, 64, 74, 1.2),
+  displaySmall: defineText(fonts.bold, 40, 48, 1.2),
+  title: defineText(fonts.bold, 28, 34, 1.4),
+  value: defineText(fonts.bold, 22, 28, 1.6),
+  subtitle: defineText(fonts.semiBold, 22, 28, 1.6),
+  heading: defineText(fonts.semiBold, 18, 24, 1.8),
+  lead: defineText(fonts.regular, 18, 25, 1.8),
+  bodyStrong: defineText(fonts.semiBold, 16, 22, 2),
+  bodyMedium: defineText(fonts.medium, 16, 22, 2),
+  body: defineText(fonts.regular, 16, 23, 2),
+  label: defineText(fonts.semiBold, 14, 20, 2),
+  caption: defineText(fonts.regular, 14, 20, 2),
+  legend: defineText(fonts.regular, 12, 16, 2),
+
+  // Text that does not scroll away grows less, so that it leaves room for the content.
+  screenTitle: defineText(fonts.semiBold, 22, 26, 1.25),
+  button: defineText(fonts.semiBold, 18, 22, 1.4),
+  notice: defineText(fonts.medium, 16, 21, 1.3),
+  tab: defineText(fonts.semiBold, 12, 16, 1.3),
 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };

@@ -11,13 +11,12 @@ const MARGIN_BELOW_INPUT = 48;
  */
 export default function useFocusedInputReveal() {
   const scrollViewRef = useRef(null);
-  const contentRef = useRef(null);
   const inputRef = useRef(null);
   const offsetRef = useRef(0);
 
   function revealInput(viewportHeight) {
     inputRef.current?.measureLayout(
-      contentRef.current,
+      scrollViewRef.current.getInnerViewRef(),
       (x, y, width, height) => {
         // The top of the input takes priority when both ends cannot be shown.
         const offset = Math.min(
@@ -35,7 +34,6 @@ export default function useFocusedInputReveal() {
     revealInput,
     scrollViewProps: {
       ref: scrollViewRef,
-      innerViewRef: contentRef,
       scrollEventThrottle: 16,
       onScroll({ nativeEvent }) {
         offsetRef.current = nativeEvent.contentOffset.y;

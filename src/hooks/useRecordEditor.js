@@ -1,4 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -17,6 +22,7 @@ import useExclusiveTask from './useExclusiveTask';
  */
 export default function useRecordEditor(form, saveRecord) {
   const navigation = useNavigation();
+  const route = useRoute();
   const { t } = useLocale();
   const commit = useCommit();
   const showToast = useShowToast();
@@ -47,10 +53,17 @@ export default function useRecordEditor(form, saveRecord) {
     }
   });
 
-  /** Leaves the screen without the discard question. */
-  function finishEditing(navigate = () => navigation.goBack()) {
+  /**
+   * Pops or replaces this form without the discard question. The action names this route,
+   * because a notification tap may have opened another form above it.
+   */
+  function finishEditing(stackAction = StackActions.pop()) {
     isFinishedRef.current = true;
-    navigate();
+    navigation.dispatch({
+      ...stackAction,
+      source: route.key,
+      target: navigation.getState().key,
+    });
   }
 
   /** Resolves to whether the change was stored. */
@@ -76,7 +89,14 @@ export default function useRecordEditor(form, saveRecord) {
       }),
     );
 
-  const deleteRecord = ({ title, message, action, successMessage }) =>
+  /** `keepsChanges`: the record is not the one in the form, so a changed form stays open. */
+  const deleteRecord = ({
+    title,
+    message,
+    action,
+    successMessage,
+    keepsChanges,
+  }) =>
     runUnlessFinished(async () => {
       const isConfirmed = await requestConfirmation({
         title,
@@ -85,7 +105,9 @@ export default function useRecordEditor(form, saveRecord) {
         isDestructive: true,
       });
       if (isConfirmed) {
-        await commitAndClose(action, { message: successMessage });
+        const commitDeletion =
+          keepsChanges && isDirty ? commit : commitAndClose;
+        await commitDeletion(action, { message: successMessage });
       }
     });
 

@@ -79,7 +79,7 @@ export default function createFormatters({
   const format12HourTime = createDateFormatter({
     hour: 'numeric',
     minute: '2-digit',
-    hour12: true,
+    hourCycle: 'h12',
   });
   const formatShortWeekday = createDateFormatter({ weekday: 'short' });
   const formatLongWeekday = createDateFormatter({ weekday: 'long' });

@@ -1,6 +1,6 @@
 /**
- * Runs in the browser. Describes each visible element that is wider than its space, each number
- * that wraps, and each control that is smaller than `minTargetSize`.
+ * Runs in the browser. Describes each visible element that is wider than its space, each word or
+ * number that is split across lines, and each control that is smaller than `minTargetSize`.
  */
 export default function findLayoutFaults(minTargetSize) {
   const TOLERANCE_PX = 1;
@@ -25,14 +25,17 @@ export default function findLayoutFaults(minTargetSize) {
     );
   }
 
-  function hasWrappedNumber(element) {
+  function hasBrokenWord(element) {
     const text = element.firstChild;
-    return [...(text?.data ?? '').matchAll(/\d+[.,:]?\d+/g)].some(match => {
-      const range = document.createRange();
-      range.setStart(text, match.index);
-      range.setEnd(text, match.index + match[0].length);
-      return range.getClientRects().length > 1;
-    });
+    return [...(text?.data ?? '').matchAll(/\d+[.,:]\d+|[\p{L}\d]+/gu)].some(
+      match => {
+        const range = document.createRange();
+        range.setStart(text, match.index);
+        range.setEnd(text, match.index + match[0].length);
+        const lineTops = [...range.getClientRects()].map(({ top }) => top);
+        return new Set(lineTops).size > 1;
+      },
+    );
   }
 
   function isTooSmall(element) {
@@ -52,7 +55,7 @@ export default function findLayoutFaults(minTargetSize) {
   const controls = listVisible(CONTROL_SELECTOR);
   return [
     ...texts.filter(isOverflowing).map(text => describe('overflow', text)),
-    ...texts.filter(hasWrappedNumber).map(text => describe('wrapped', text)),
+    ...texts.filter(hasBrokenWord).map(text => describe('broken word', text)),
     ...controls.filter(isOffScreen).map(item => describe('off screen', item)),
     ...controls.filter(isTooSmall).map(item => describe('small', item)),
   ];

@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { MAX_SCALE_BY_FONT_SIZE, typography } from '../../config/theme';
+import { typography } from '../../config/theme';
 import { useColors } from '../../context/ThemeContext';
 
 /**
@@ -16,11 +16,11 @@ export default function AppText({
   ...textProps
 }) {
   const colors = useColors();
-  const textStyle = typography[variant];
+  const { maxScale, ...textStyle } = typography[variant];
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_SCALE_BY_FONT_SIZE[textStyle.fontSize]}
+      maxFontSizeMultiplier={maxScale}
       style={[
         styles.text,
         textStyle,

@@ -60,7 +60,7 @@ export default function Button({
       {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
       {icon && !isBusy && <Icon name={icon} color={text} size={iconSize} />}
       <AppText
-        variant={isCompact ? 'bodyStrong' : 'heading'}
+        variant={isCompact ? 'bodyStrong' : 'button'}
         color={text}
         isCentered
       >

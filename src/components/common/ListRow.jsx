@@ -60,11 +60,15 @@ export default function ListRow({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.md,
     minHeight: sizes.control + spacing.xs,
     paddingVertical: 10,
     paddingHorizontal: spacing.lg,
   },
-  text: { flex: 1 },
+  // On the narrowest phones a switch moves below the text, which it would otherwise squeeze.
+  text: { flexGrow: 1, flexBasis: 160 },
 });

@@ -29,7 +29,7 @@ export default function ScreenHeader({ title, onBack, onClose, action }) {
         label={onClose ? t('common.close') : t('common.back')}
         onPress={onClose ?? onBack}
       />
-      <AppText role="heading" variant="subtitle">
+      <AppText role="heading" variant="screenTitle">
         {title}
       </AppText>
     </View>

@@ -49,7 +49,7 @@ export default function Toast({ message, isWarning, action, onDismiss }) {
         <Row justify="flex-end" style={styles.body}>
           <IconText
             icon={isWarning ? 'alert-circle-outline' : 'check-circle-outline'}
-            variant="body"
+            variant="notice"
             color="onToast"
             style={styles.message}
           >
@@ -57,7 +57,7 @@ export default function Toast({ message, isWarning, action, onDismiss }) {
           </IconText>
           {action && (
             <Touchable onPress={handleActionPress} style={styles.action}>
-              <AppText variant="bodyStrong" color="toastAction">
+              <AppText variant="button" color="toastAction">
                 {action.label}
               </AppText>
             </Touchable>

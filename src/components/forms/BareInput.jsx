@@ -1,5 +1,5 @@
 import { StyleSheet, TextInput } from 'react-native';
-import { MAX_SCALE_BY_FONT_SIZE, sizes, typography } from '../../config/theme';
+import { sizes, typography } from '../../config/theme';
 import { useColors } from '../../context/ThemeContext';
 
 /** TextInput props for a number. The return key type adds a Done bar to the iOS decimal pad. */
@@ -14,12 +14,12 @@ export const DECIMAL_INPUT_PROPS = {
 export default function BareInput({ variant = 'lead', style, ...inputProps }) {
   const colors = useColors();
   // lineHeight is left out: on iOS it shifts the text of a single-line input.
-  const { fontFamily, fontSize } = typography[variant];
+  const { fontFamily, fontSize, maxScale } = typography[variant];
 
   return (
     <TextInput
       autoComplete="off"
-      maxFontSizeMultiplier={MAX_SCALE_BY_FONT_SIZE[fontSize]}
+      maxFontSizeMultiplier={maxScale}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       underlineColorAndroid={colors.transparent}

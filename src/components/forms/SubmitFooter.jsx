@@ -11,7 +11,7 @@ export default function SubmitFooter({ control, label, isBusy, onSubmit }) {
   return (
     <>
       {Object.keys(errors).length > 0 && (
-        <AppText variant="label" color="high" isCentered>
+        <AppText variant="notice" color="high" isCentered>
           {t('form.checkFields')}
         </AppText>
       )}

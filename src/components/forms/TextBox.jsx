@@ -15,6 +15,7 @@ import getBoxStyle from './getBoxStyle';
  * @param {string} props.label
  * @param {string} [props.hint]
  * @param {string} [props.errorText]
+ * @param {boolean} [props.hasError] Marks the box when its error is shown elsewhere.
  * @param {string} [props.icon]
  * @param {string} [props.unit]
  */
@@ -22,6 +23,7 @@ export default function TextBox({
   label,
   hint,
   errorText,
+  hasError = Boolean(errorText),
   icon,
   unit,
   style,
@@ -34,7 +36,7 @@ export default function TextBox({
 
   return (
     <Field label={label} hint={hint} errorText={errorText} style={style}>
-      <View style={getBoxStyle(colors, { isActive, hasError: !!errorText })}>
+      <View style={getBoxStyle(colors, { isActive, hasError })}>
         {icon && <Icon name={icon} color="textSecondary" size={22} />}
         <BareInput
           aria-label={label}

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import Banner from '../../components/common/Banner';
@@ -26,7 +27,7 @@ import TakenAmountField from './TakenAmountField';
 import useDoseForm from './useDoseForm';
 
 /** Route parameters: `entry` to edit one, or the `date` to log, which defaults to today. */
-export default function DoseFormScreen({ navigation, route }) {
+export default function DoseFormScreen({ route }) {
   const params = route.params ?? {};
   const previousRecord = params.entry;
   const locale = useLocale();
@@ -53,13 +54,15 @@ export default function DoseFormScreen({ navigation, route }) {
     };
 
   const editExistingEntry = () =>
-    navigation.replace(ROUTES.doseForm, { entry: entryOnDate });
+    editor.finishEditing(
+      StackActions.replace(ROUTES.doseForm, { entry: entryOnDate }),
+    );
 
   async function saveEntry(record) {
     if (conflict) {
       const confirmLabel = t('dose.editExisting');
       if (await requestConfirmation({ ...conflict, confirmLabel })) {
-        editor.finishEditing(editExistingEntry);
+        editExistingEntry();
       }
       return;
     }
@@ -119,7 +122,7 @@ export default function DoseFormScreen({ navigation, route }) {
           {...conflict}
           action={{
             label: t('dose.editExisting'),
-            onPress: () => editor.finishEditing(editExistingEntry),
+            onPress: editExistingEntry,
           }}
         />
       )}

@@ -34,6 +34,7 @@ export default function PlanList({ onDelete }) {
         : t('plan.deleteMessage'),
       action: dosePlanDeleted(plan.id),
       successMessage: t('plan.deleted'),
+      keepsChanges: true,
     });
   }
 

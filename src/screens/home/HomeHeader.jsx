@@ -44,7 +44,7 @@ export default function HomeHeader({ margin }) {
       ]}
     >
       <View style={styles.titles}>
-        <AppText variant="caption" color="onHeaderSecondary">
+        <AppText variant="notice" color="onHeaderSecondary">
           {capitalizeText(formatLongDate(today))}
         </AppText>
         <AppText role="heading" variant="title" color="onHeader">

@@ -3,18 +3,41 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../components/common/AppText';
 import Icon from '../../components/common/Icon';
-import ListRow from '../../components/common/ListRow';
 import Touchable from '../../components/common/Touchable';
 import { spacing } from '../../config/theme';
 import { useToday } from '../../context/ClockContext';
 import { useLocale } from '../../context/LocaleContext';
-import { findPlan } from '../../domain/dosePlans';
+import { isSameMedication } from '../../domain/dosePlans';
+import { joinSpoken } from '../../i18n/createFormatters';
 import { ROUTES } from '../../navigation/routes';
 import { selectDosePlans, selectProfile } from '../../store/selectors';
 
+function PlanLink({ label, hint, routeParams }) {
+  const navigation = useNavigation();
+
+  return (
+    <Touchable
+      aria-label={joinSpoken(label, hint)}
+      onPress={() => navigation.navigate(ROUTES.dosePlan, routeParams)}
+      style={styles.link}
+    >
+      <View style={styles.text}>
+        <AppText variant="label" color="primary">
+          {label}
+        </AppText>
+        {hint && (
+          <AppText variant="caption" color="textSecondary">
+            {hint}
+          </AppText>
+        )}
+      </View>
+      <Icon name="chevron-right" color="outline" />
+    </Touchable>
+  );
+}
+
 /** The origin of every amount in `shownDays`, the next plan, or an invitation to enter one. */
 export default function PlanLinks({ shownDays }) {
-  const navigation = useNavigation();
   const { t, formatShortDate } = useLocale();
   const today = useToday();
   const dosePlans = useSelector(selectDosePlans);
@@ -23,59 +46,37 @@ export default function PlanLinks({ shownDays }) {
   const shownPlans = [...new Set(shownDays.map(day => day.plan))].filter(
     Boolean,
   );
-  const upcomingPlan = dosePlans.find(plan => plan.startDate > today);
-  const needsPlan = !shownDays.at(-1).plan && !upcomingPlan;
-  const otherMedicationPlan = findPlan(dosePlans, today);
-
-  const renderLink = (label, key, params) => (
-    <Touchable
-      key={key}
-      aria-label={label}
-      onPress={() => navigation.navigate(ROUTES.dosePlan, params)}
-      style={styles.link}
-    >
-      <AppText variant="label" color="primary">
-        {label}
-      </AppText>
-      <Icon name="chevron-right" color="outline" />
-    </Touchable>
+  const upcomingPlan = dosePlans.find(
+    plan =>
+      plan.startDate > today &&
+      isSameMedication(plan.medicationName, medication),
   );
+  const needsPlan = !shownDays.at(-1).plan && !upcomingPlan;
+  // When a plan is needed, any stored one is for another medication.
+  const lastPlan = dosePlans.at(-1);
+  const getStart = plan => ({ date: formatShortDate(plan.startDate, today) });
 
   return (
     <View style={styles.links}>
-      {shownPlans.map(plan =>
-        renderLink(
-          t('home.planOrigin', {
-            date: formatShortDate(plan.startDate, today),
-          }),
-          plan.id,
-        ),
-      )}
-      {upcomingPlan &&
-        renderLink(
-          t('home.upcomingPlan', {
-            date: formatShortDate(upcomingPlan.startDate, today),
-          }),
-          upcomingPlan.id,
-          { plan: upcomingPlan },
-        )}
-      {needsPlan && (
-        <ListRow
-          icon="calendar-check-outline"
-          title={
-            otherMedicationPlan
-              ? t('home.newPlanNeeded', { medication })
-              : t('home.addPlan')
-          }
-          subtitle={
-            otherMedicationPlan
-              ? t('home.newPlanNeededHint', {
-                  medication: otherMedicationPlan.medicationName,
-                })
-              : t('home.addPlanHint')
-          }
-          onPress={() => navigation.navigate(ROUTES.dosePlan)}
+      {shownPlans.map(plan => (
+        <PlanLink key={plan.id} label={t('home.planOrigin', getStart(plan))} />
+      ))}
+      {upcomingPlan && (
+        <PlanLink
+          label={t('home.upcomingPlan', getStart(upcomingPlan))}
+          routeParams={{ plan: upcomingPlan }}
         />
+      )}
+      {needsPlan && lastPlan && (
+        <PlanLink
+          label={t('home.newPlanNeeded', { medication })}
+          hint={t('home.newPlanNeededHint', {
+            medication: lastPlan.medicationName,
+          })}
+        />
+      )}
+      {needsPlan && !lastPlan && (
+        <PlanLink label={t('home.addPlan')} hint={t('home.addPlanHint')} />
       )}
     </View>
   );
@@ -86,8 +87,8 @@ const styles = StyleSheet.create({
   link: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  text: { flex: 1 },
 });

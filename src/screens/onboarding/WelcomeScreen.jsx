@@ -8,7 +8,7 @@ import Logo from '../../components/common/Logo';
 import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
 import Checkbox from '../../components/forms/Checkbox';
-import FieldMessage from '../../components/forms/FieldMessage';
+import FooterError from '../../components/forms/FooterError';
 import getBoxStyle from '../../components/forms/getBoxStyle';
 import { spacing } from '../../config/theme';
 import { getInstant } from '../../context/ClockContext';
@@ -39,9 +39,7 @@ export default function WelcomeScreen({
       header={<StepIndicator step={1} />}
       footer={
         <>
-          {hasError && (
-            <FieldMessage errorText={t('onboarding.acceptRequired')} />
-          )}
+          {hasError && <FooterError message={t('onboarding.acceptRequired')} />}
           <Button
             label={t('onboarding.continue')}
             onPress={isAccepted ? onContinue : () => setWasBlocked(true)}

@@ -8,7 +8,7 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import SwitchRow from '../../components/common/SwitchRow';
 import DateRangeFields from '../../components/forms/DateRangeFields';
-import FieldMessage from '../../components/forms/FieldMessage';
+import FooterError from '../../components/forms/FooterError';
 import TextField from '../../components/forms/TextField';
 import { spacing } from '../../config/theme';
 import { useLocale } from '../../context/LocaleContext';
@@ -67,7 +67,7 @@ export default function ExportScreen({ navigation }) {
       }
       footer={
         <>
-          {hasFailed && <FieldMessage errorText={t('export.failed')} />}
+          {hasFailed && <FooterError message={t('export.failed')} />}
           <Button
             label={progressText ?? t('export.share')}
             icon="tray-arrow-up"

@@ -7,7 +7,7 @@ import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
 import RangeBadge from '../../components/common/RangeBadge';
 import Row from '../../components/common/Row';
-import { MAX_SCALE_BY_FONT_SIZE, typography } from '../../config/theme';
+import { typography } from '../../config/theme';
 import { useToday } from '../../context/ClockContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useColors } from '../../context/ThemeContext';
@@ -15,8 +15,9 @@ import { getResultDate } from '../../domain/inrResults';
 import { joinDetails } from '../../i18n/createFormatters';
 import ChartLegend from './ChartLegend';
 
-const CHART_HEIGHT = 244;
+const CHART_HEIGHT = 236;
 const AXIS_FONT_SIZE = typography.legend.fontSize;
+const MAX_AXIS_FONT_SCALE = 1.3;
 
 /** The width on a typical phone, used until the card has been measured. */
 const INITIAL_WIDTH = 326;
@@ -58,9 +59,7 @@ export default function ChartCard({ summary }) {
     width,
     height: CHART_HEIGHT,
     // SVG text does not follow the system's text size by itself.
-    fontSize:
-      AXIS_FONT_SIZE *
-      Math.min(fontScale, MAX_SCALE_BY_FONT_SIZE[AXIS_FONT_SIZE]),
+    fontSize: AXIS_FONT_SIZE * Math.min(fontScale, MAX_AXIS_FONT_SCALE),
   });
   const { points } = geometry.inr;
   const selectedPoint =
@@ -92,6 +91,7 @@ export default function ChartCard({ summary }) {
         onStartShouldSetResponder={() => points.length > 0}
         onResponderGrant={selectNearestResult}
         onResponderMove={selectNearestResult}
+        onResponderRelease={selectNearestResult}
       >
         <TrendChart
           summary={summary}
@@ -101,6 +101,11 @@ export default function ChartCard({ summary }) {
         />
       </View>
       <ChartLegend hasDoses={geometry.doses !== null} />
+      {geometry.doses && geometry.doses.unit !== 'day' && (
+        <AppText variant="legend" color="textSecondary" isCentered>
+          {t('chart.averageNote')}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -11,10 +11,8 @@ export default function CountTiles({ summary }) {
   const { t } = locale;
   const { taken, missed, skipped } = summary.doseCounts;
   const tests = describeTestsInRange(summary, locale);
-  const notTakenText = joinDetails(
-    t('trends.missedCount', { count: missed }),
-    t('trends.skippedCount', { count: skipped }),
-  );
+  const missedText = t('trends.missedCount', { count: missed });
+  const skippedText = t('trends.skippedCount', { count: skipped });
 
   return (
     <Row align="stretch" gap="md">
@@ -36,7 +34,7 @@ export default function CountTiles({ summary }) {
         spokenLabel={joinSpoken(
           t('trends.doses'),
           t('trends.takenCount', { count: taken }),
-          notTakenText,
+          joinDetails(missedText, skippedText),
         )}
       >
         <Quantity
@@ -45,7 +43,10 @@ export default function CountTiles({ summary }) {
           caption={t('trends.takenUnit', { count: taken })}
         />
         <AppText variant="caption" color="textSecondary">
-          {notTakenText}
+          {missedText}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {skippedText}
         </AppText>
       </StatTile>
     </Row>
