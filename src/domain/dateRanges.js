@@ -1,5 +1,14 @@
 import { max, min, range } from 'd3-array';
-import { addDays, addMonths, fromEpochDay, toEpochDay } from './dates';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  fromEpochDay,
+  toEpochDay,
+} from './dates';
+
+const MAX_DAILY_DAY_COUNT = 100;
+const MAX_WEEKLY_DAY_COUNT = 700;
 
 const START_DATE_BY_PERIOD = {
   days30: ({ today }) => addDays(today, -29),
@@ -40,4 +49,13 @@ export function listDates({ startDate, endDate }) {
 /** @param {string} [maxDate] Undefined for no upper limit. */
 export function clampDate(date, minDate, maxDate) {
   return min([max([date, minDate]), maxDate]);
+}
+
+/** @returns {'day' | 'week' | 'month'} What one dose bar stands for in a chart of the range. */
+export function getDoseChartUnit({ startDate, endDate }) {
+  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  if (dayCount <= MAX_DAILY_DAY_COUNT) {
+    return 'day';
+  }
+  return dayCount <= MAX_WEEKLY_DAY_COUNT ? 'week' : 'month';
 }

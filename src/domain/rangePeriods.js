@@ -47,18 +47,16 @@ export function changeTargetRange(rangePeriods, { id, low, high }, today) {
     return rangePeriods;
   }
 
+  const yesterday = addDays(today, -1);
   const newPeriod = { id, ...bounds, startDate: today, endDate: null };
   const pastPeriods = rangePeriods.filter(period => period.startDate < today);
-  const previousPeriod = pastPeriods.pop();
-  if (!previousPeriod) {
-    return [newPeriod];
-  }
+  // On the day of onboarding, the first period must go on covering the earlier dates.
+  const previousPeriod = pastPeriods.pop() ?? {
+    ...rangePeriods[0],
+    startDate: yesterday,
+  };
   if (hasSameBounds(previousPeriod, bounds)) {
     return [...pastPeriods, { ...previousPeriod, endDate: null }];
   }
-  return [
-    ...pastPeriods,
-    { ...previousPeriod, endDate: addDays(today, -1) },
-    newPeriod,
-  ];
+  return [...pastPeriods, { ...previousPeriod, endDate: yesterday }, newPeriod];
 }

@@ -84,8 +84,13 @@ describe('changeTargetRange', () => {
     expect(changeTargetRange(rangePeriods, bounds, TODAY)).toEqual([original]);
   });
 
-  test('a change on the day of onboarding replaces the only period', () => {
-    expect(changeTargetRange([changed], newBounds, TODAY)).toEqual([newPeriod]);
+  test('a change on the day of onboarding keeps the first target for earlier dates', () => {
+    const { endDate: yesterday } = closedOriginal;
+
+    expect(changeTargetRange([changed], newBounds, TODAY)).toEqual([
+      { ...changed, startDate: yesterday, endDate: yesterday },
+      newPeriod,
+    ]);
   });
 
   test('a change after travel back to yesterday leaves the periods in order', () => {
