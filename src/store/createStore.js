@@ -20,6 +20,9 @@ export default function createStore(storage, storedState) {
     preloadedState: storedState,
     // The default development checks walk the whole history on every action.
     middleware: () => [],
+    // Without middleware, the default enhancers would only lengthen start-up.
+    enhancers: () => [],
+    devTools: false,
   });
 
   const commitAction = action =>

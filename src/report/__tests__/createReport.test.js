@@ -7,7 +7,7 @@ import {
 import createTestReport, { CHART_DATA_URI } from './createTestReport';
 
 const RECORDS = {
-  profile: buildProfile({ displayName: 'Ada Byron', tabletMg: 3.75 }),
+  profile: buildProfile({ displayName: 'Test Patient', tabletMg: 3.75 }),
   results: [buildResult({ note: 'Result remark' })],
   doseEntries: [
     buildDoseEntry({ takenMg: 6.25, plannedMg: 8.75, note: 'Dose remark' }),

@@ -128,3 +128,17 @@ describe('targets and plans', () => {
     });
   });
 });
+
+describe('the note on averaged dose bars', () => {
+  const NOTE = 'Averages include logged days only.';
+
+  test('is printed for a year, whose bars are weekly', () => {
+    const dateRange = getPeriodDateRange('year1', TODAY);
+
+    expect(createTypicalReport({ dateRange }).pageTexts[0]).toContain(NOTE);
+  });
+
+  test('is absent for 90 days, whose bars are daily', () => {
+    expect(createTypicalReport().pageTexts[0]).not.toContain(NOTE);
+  });
+});

@@ -1,4 +1,5 @@
 import { max } from 'd3-array';
+import { getDoseChartUnit } from '../../domain/dateRanges';
 import { getTimePart } from '../../domain/dates';
 import { getResultDate } from '../../domain/inrResults';
 import { MAX_PAIR_GAP_DAYS } from '../../domain/resultPairs';
@@ -51,7 +52,8 @@ function createExtremesFact({ lowest, highest }, { t, formatDate, formatInr }) {
 }
 
 /** The method, and the results outside the period that a clinician needs to reproduce the TTR. */
-function createMethodRow({ boundaryResults, dateRange }, locale, width) {
+function createMethodRow({ figures, doses }, locale, width) {
+  const { boundaryResults, dateRange } = figures;
   const { t, formatDate, formatInr, formatTime } = locale;
   const sentences = boundaryResults.map(result => {
     const isEarlier = getResultDate(result) < dateRange.startDate;
@@ -63,6 +65,9 @@ function createMethodRow({ boundaryResults, dateRange }, locale, width) {
       value: formatInr(result.inr),
     });
   });
+  if (doses?.weeks.length > 0 && getDoseChartUnit(dateRange) !== 'day') {
+    sentences.push(t('chart.averageNote'));
+  }
   const method = t('report.method', { maxDays: MAX_PAIR_GAP_DAYS });
   const label = createLine(t('report.methodLabel'), 'smallStrong', 'secondary');
   const text = createLine(
@@ -130,7 +135,7 @@ export default function createFactSections(model, locale, width) {
 
   return {
     facts: createBlockSection(listFactRows(facts, width)),
-    method: createBlockSection([createMethodRow(figures, locale, width)]),
+    method: createBlockSection([createMethodRow(model, locale, width)]),
     treatmentHistory: createTableSection({
       title: t('report.treatmentHistory'),
       columns: [

@@ -1,8 +1,8 @@
 import { max, mean } from 'd3-array';
+import { getDoseChartUnit } from '../../../domain/dateRanges';
 import {
   addDays,
   addMonths,
-  countDaysBetween,
   getMonthStart,
   getWeekStart,
   toEpochMinute,
@@ -17,8 +17,6 @@ const BUCKET_BY_UNIT = {
   },
 };
 
-const MAX_DAILY_DAY_COUNT = 100;
-const MAX_WEEKLY_DAY_COUNT = 700;
 const MAX_BAR_WIDTH = 14;
 const BAR_FILL_FRACTION = 0.72;
 
@@ -27,14 +25,6 @@ const MIN_GAPPED_SLOT_WIDTH = 2;
 
 /** Marks of months that are closer than this merge into one. */
 const MIN_MARK_SPACING = 8;
-
-function getBucketUnit({ startDate, endDate }) {
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
-  if (dayCount <= MAX_DAILY_DAY_COUNT) {
-    return 'day';
-  }
-  return dayCount <= MAX_WEEKLY_DAY_COUNT ? 'week' : 'month';
-}
 
 /** Groups sorted entries, with date arithmetic once per bucket rather than once per entry. */
 function listBuckets(doseEntries, { getStart, getNextStart }) {
@@ -69,7 +59,7 @@ function listMarkPositions(slots, status, minSpacing) {
  * @param {function(number): number} toX
  */
 export default function calculateDoseLayer(summary, plot, toX) {
-  const unit = getBucketUnit(summary.dateRange);
+  const unit = getDoseChartUnit(summary.dateRange);
   const slots = listBuckets(summary.doseEntries, BUCKET_BY_UNIT[unit]).map(
     ({ start, nextStart, entries }) => {
       const left = Math.max(plot.left, toX(toEpochMinute(start)));
