@@ -35,6 +35,14 @@ export default function useRecordEditor(form, saveRecord) {
   // An earlier toast would cover the fields, and its action belongs to another screen.
   useEffect(() => showToast(null), [showToast]);
 
+  // The action names this route, because a notification tap may have opened another above it.
+  const dispatchOnRoute = action =>
+    navigation.dispatch({
+      ...action,
+      source: route.key,
+      target: navigation.getState().key,
+    });
+
   usePreventRemove(isDirty || isSaving, async ({ data }) => {
     if (isSaving && !isFinishedRef.current) {
       return;
@@ -49,21 +57,14 @@ export default function useRecordEditor(form, saveRecord) {
         isDestructive: true,
       }));
     if (canLeave) {
-      navigation.dispatch(data.action);
+      dispatchOnRoute(data.action);
     }
   });
 
-  /**
-   * Pops or replaces this form without the discard question. The action names this route,
-   * because a notification tap may have opened another form above it.
-   */
+  /** Pops or replaces this form without the discard question. */
   function finishEditing(stackAction = StackActions.pop()) {
     isFinishedRef.current = true;
-    navigation.dispatch({
-      ...stackAction,
-      source: route.key,
-      target: navigation.getState().key,
-    });
+    dispatchOnRoute(stackAction);
   }
 
   /** Resolves to whether the change was stored. */

@@ -7,13 +7,15 @@ const DEFAULT_NOW = '2027-01-10T18:05:00Z';
  * Opens the preview at a fixed time.
  *
  * @param {Object} page Playwright's page.
- * @param {Object} options `now`, and the preview's query parameters.
+ * @param {Object} options `now` (null for the real clock), and the preview's query parameters.
  * @returns A driver that finds controls by role and by the locale key of their label.
  */
 export default async function openApp(page, { now = DEFAULT_NOW, ...query }) {
   const { language = 'en' } = query;
   const { t } = createLocale({ language });
-  await page.clock.setFixedTime(now);
+  if (now) {
+    await page.clock.setFixedTime(now);
+  }
   await page.goto(`/?${new URLSearchParams({ language, ...query })}`);
 
   const findByName = (role, name) => page.getByRole(role, { name }).first();

@@ -27,7 +27,7 @@ import TakenAmountField from './TakenAmountField';
 import useDoseForm from './useDoseForm';
 
 /** Route parameters: `entry` to edit one, or the `date` to log, which defaults to today. */
-export default function DoseFormScreen({ route }) {
+export default function DoseFormScreen({ navigation, route }) {
   const params = route.params ?? {};
   const previousRecord = params.entry;
   const locale = useLocale();
@@ -53,10 +53,17 @@ export default function DoseFormScreen({ route }) {
       }),
     };
 
-  const editExistingEntry = () =>
-    editor.finishEditing(
-      StackActions.replace(ROUTES.doseForm, { entry: entryOnDate }),
-    );
+  // Only a typed note is worth the discard question: the existing entry has its own amounts.
+  function editExistingEntry() {
+    const action = StackActions.replace(ROUTES.doseForm, {
+      entry: entryOnDate,
+    });
+    if (form.getValues('note') === (previousRecord?.note ?? '')) {
+      editor.finishEditing(action);
+    } else {
+      navigation.dispatch(action);
+    }
+  }
 
   async function saveEntry(record) {
     if (conflict) {

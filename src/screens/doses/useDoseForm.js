@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { v4 as createId } from 'uuid';
-import { getInstant, useToday } from '../../context/ClockContext';
+import { getInstant, getNow, useToday } from '../../context/ClockContext';
 import { useLocale } from '../../context/LocaleContext';
+import { getDatePart } from '../../domain/dates';
 import { findApplicablePlan, getPlannedMg } from '../../domain/dosePlans';
 import { createDoseEntrySchema } from '../../domain/schemas/doseEntrySchema';
+import useFreshDefaults from '../../hooks/useFreshDefaults';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { selectDosePlans, selectProfile } from '../../store/selectors';
 
@@ -43,8 +45,8 @@ export default function useDoseForm({ entry, date: initialDate }) {
     };
   }
 
-  const [defaultValues] = useState(() => {
-    const date = entry?.date ?? initialDate ?? today;
+  function createValues() {
+    const date = entry?.date ?? initialDate ?? getDatePart(getNow());
     return {
       id: entry?.id ?? createId(),
       date,
@@ -52,12 +54,15 @@ export default function useDoseForm({ entry, date: initialDate }) {
       note: entry?.note ?? '',
       ...getPrefilledAmounts(date),
     };
-  });
+  }
+
+  const [defaultValues] = useState(createValues);
   const form = useSchemaForm({
     defaultValues,
     createSchema: createDoseEntrySchema,
     toRecord: values => ({ ...values, updatedAt: getInstant() }),
   });
+  useFreshDefaults(form, createValues);
 
   const [editedAmounts, setEditedAmounts] = useState({});
   const markAmountEdited = name =>

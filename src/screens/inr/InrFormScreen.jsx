@@ -17,6 +17,7 @@ import {
   INR_SOURCES,
 } from '../../domain/inrResults';
 import { createInrResultSchema } from '../../domain/schemas/inrResultSchema';
+import useFreshDefaults from '../../hooks/useFreshDefaults';
 import useRecordEditor from '../../hooks/useRecordEditor';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { ROUTES } from '../../navigation/routes';
@@ -66,16 +67,17 @@ export default function InrFormScreen({ navigation, route }) {
   const requestConfirmation = useRequestConfirmation();
   const rangePeriods = useSelector(selectRangePeriods);
   const source = useSelector(selectLastCreatedResult)?.source ?? INR_SOURCES[0];
-  const [defaultValues] = useState(() =>
+  const createValues = () =>
     previousRecord
       ? toFormValues(previousRecord, locale)
-      : createNewValues({ source, isPastResult }),
-  );
+      : createNewValues({ source, isPastResult });
+  const [defaultValues] = useState(createValues);
   const form = useSchemaForm({
     defaultValues,
     createSchema: createInrResultSchema,
     toRecord: addTimestamps,
   });
+  useFreshDefaults(form, createValues);
   const { control } = form;
   const editor = useRecordEditor(form, saveResult);
 
