@@ -10,6 +10,7 @@ import {
   YESTERDAY,
 } from './helpers/app';
 import {
+  enterText,
   getButton,
   listResultRows,
   logInr,
@@ -45,6 +46,74 @@ test('after days in the background, Mark as taken logs the current day', async (
   expect((await readRecords(services)).doseEntries).toMatchObject([
     { date: '2027-01-12', takenMg: 5 },
   ]);
+});
+
+describe('a form that was left open in the background', () => {
+  const RETURN_TIME = '2027-01-12T19:00';
+
+  test('an untouched Log INR takes the current date and time', async () => {
+    const services = await startApp();
+    await pressButton('Log INR');
+
+    await returnToForeground(RETURN_TIME);
+    await enterText('INR result', '2.4');
+    await pressButton('Save result');
+
+    expect((await readRecords(services)).results).toMatchObject([
+      { measuredAt: RETURN_TIME },
+    ]);
+  });
+
+  test('a changed Log INR keeps its date and input', async () => {
+    const services = await startApp();
+    await pressButton('Log INR');
+    await enterText('INR result', '2.4');
+
+    await returnToForeground(RETURN_TIME);
+    await pressButton('Save result');
+
+    expect((await readRecords(services)).results).toMatchObject([
+      { inr: 2.4, measuredAt: `${TODAY}T09:30` },
+    ]);
+  });
+
+  test('an untouched Log dose takes the current day and its amounts', async () => {
+    const services = await startApp({ dosePlans: [buildWeeklyPlan()] });
+    await pressButton('Log dose');
+
+    await returnToForeground(RETURN_TIME);
+    await pressButton('Save dose');
+
+    expect((await readRecords(services)).doseEntries).toMatchObject([
+      { date: '2027-01-12', plannedMg: 5, takenMg: 5 },
+    ]);
+  });
+
+  test('Log dose for a chosen day keeps that day', async () => {
+    const services = await startApp({ dosePlans: [buildWeeklyPlan()] });
+    await pressButton(/ 9 January: Not logged/);
+
+    await returnToForeground(RETURN_TIME);
+    await pressButton('Save dose');
+
+    expect((await readRecords(services)).doseEntries).toMatchObject([
+      { date: YESTERDAY, takenMg: 7.5 },
+    ]);
+  });
+
+  test('an edited result keeps its date', async () => {
+    const result = buildResult();
+    const services = await startApp({ results: [result] });
+    await openTab('History');
+    await pressButton(/^INR 2\.5/);
+
+    await returnToForeground(RETURN_TIME);
+    await pressButton('Save result');
+
+    expect((await readRecords(services)).results).toMatchObject([
+      { measuredAt: result.measuredAt },
+    ]);
+  });
 });
 
 test('90 days includes the whole 89th day before today, until midnight', async () => {

@@ -182,6 +182,15 @@ describe('status and date', () => {
     expect((await readRecords(services)).doseEntries).toEqual(doseEntries);
   });
 
+  test('the offer to edit the existing entry asks before it drops a typed note', async () => {
+    await openDoseForm({ doseEntries: [buildDoseEntry({ date: TODAY })] });
+    await enterText('Note (optional)', 'With dinner');
+
+    await pressButtons('Edit existing entry', 'Keep editing');
+
+    expect(getField('Note (optional)')).toHaveDisplayValue('With dinner');
+  });
+
   test('moving an entry into the previous year leaves one entry', async () => {
     const services = await startApp({
       doseEntries: [buildDoseEntry({ date: TODAY })],

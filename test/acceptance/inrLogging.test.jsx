@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildRangePeriod, buildResult } from '../builders';
-import { readRecords, startApp, TODAY } from './helpers/app';
+import {
+  readRecords,
+  returnToForeground,
+  startApp,
+  TODAY,
+} from './helpers/app';
 import {
   enterText,
+  getButton,
   getField,
   getRadio,
   listErrors,
@@ -178,6 +184,15 @@ describe('Add another past result', () => {
 
     expect(listErrors()).toEqual(['Choose a date.']);
     expect((await readRecords(services)).results).toHaveLength(1);
+  });
+
+  test('keeps the date empty on return to the foreground', async () => {
+    await logPastResult();
+    await pressButton('Add another past result');
+
+    await returnToForeground(`${TODAY}T11:00`);
+
+    expect(getButton('Date: Choose a date')).toBeOnTheScreen();
   });
 
   test('adds a second record instead of replacing the first', async () => {

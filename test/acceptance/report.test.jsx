@@ -97,21 +97,21 @@ describe('content', () => {
   test('a name is offered when the profile has none, and is printed escaped', async () => {
     const { pdf } = await openExport();
 
-    await enterText('Your name on the report (optional)', 'Ann <Lee>');
+    await enterText('Your name on the report (optional)', 'Test <Patient>');
     await pressButton('Share PDF');
 
-    expect(pdf.files[0].html).toContain('Ann &lt;Lee&gt;');
+    expect(pdf.files[0].html).toContain('Test &lt;Patient&gt;');
   });
 
   test('the name of the profile is printed without a question', async () => {
     const { pdf } = await openExport({
-      profile: buildProfile({ displayName: 'Ann Lee' }),
+      profile: buildProfile({ displayName: 'Test Patient' }),
     });
 
     await pressButton('Share PDF');
 
     expect(screen.queryByLabelText(/^Your name/)).toBeNull();
-    expect(pdf.files[0].html).toContain('Ann Lee');
+    expect(pdf.files[0].html).toContain('Test Patient');
   });
 
   test.each([
@@ -134,6 +134,12 @@ describe('states', () => {
     await pressButton('Report');
 
     expect(queryHeading('Export report')).toBeOnTheScreen();
+  });
+
+  test('the preview shows the days that its TTR covers', async () => {
+    await openExport();
+
+    expect(screen.getByText(/19 days counted/)).toBeOnTheScreen();
   });
 
   test('doses alone are data only while the dose log is included', async () => {

@@ -57,6 +57,22 @@ test('a second change on one day replaces the period of that day', async () => {
   ]);
 });
 
+test('a change on the day of onboarding keeps the first target for earlier results', async () => {
+  await openTargetScreen({
+    rangePeriods: [buildRangePeriod({ startDate: TODAY })],
+    results: buildResults({ [YESTERDAY]: 2.2, [TODAY]: 2.2 }),
+  });
+
+  await saveTarget(/^Changed from today/, '2.5', '3.5');
+  await pressButtons('Back', 'Back');
+  await openTab('History');
+
+  expect(listResultRows()).toEqual([
+    expect.stringContaining('Low, 10 Jan 2027'),
+    expect.stringContaining('In range, 9 Jan 2027'),
+  ]);
+});
+
 test('saving unchanged bounds creates no period', async () => {
   const rangePeriods = [buildRangePeriod()];
   const services = await openTargetScreen({ rangePeriods });
