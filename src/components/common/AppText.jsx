@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { typography } from '../../config/theme';
 import { useColors } from '../../context/ThemeContext';
@@ -8,7 +9,7 @@ import { useColors } from '../../context/ThemeContext';
  * @param {string} [props.color] A key of the theme's colours.
  * @param {boolean} [props.isCentered]
  */
-export default function AppText({
+function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
@@ -37,3 +38,5 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });
+
+export default memo(AppText);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { useColors } from '../../context/ThemeContext';
 
@@ -9,7 +10,7 @@ import { useColors } from '../../context/ThemeContext';
  * @param {string} [props.color] A key of the theme's colours.
  * @param {number} [props.size]
  */
-export default function Icon({ name, color = 'text', size = 24 }) {
+function Icon({ name, color = 'text', size = 24 }) {
   const colors = useColors();
   return (
     <MaterialDesignIcons
@@ -20,3 +21,5 @@ export default function Icon({ name, color = 'text', size = 24 }) {
     />
   );
 }
+
+export default memo(Icon);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import Card from '../../components/common/Card';
@@ -12,7 +13,7 @@ import PlanLinks from './PlanLinks';
 import PlanQuestion from './PlanQuestion';
 import WeekStrip from './WeekStrip';
 
-export default function DoseCard() {
+function DoseCard() {
   const now = useNow();
   const today = useToday();
   const dateRange = {
@@ -43,3 +44,5 @@ export default function DoseCard() {
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.lg, paddingBottom: 0, overflow: 'hidden' },
 });
+
+export default memo(DoseCard);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import IconButton from '../../components/common/IconButton';
@@ -16,7 +17,7 @@ const CARD_OVERLAP = 88;
 const OVERSCROLL_HEIGHT = 600;
 
 /** @param {{margin: number}} props The screen's side margin, which the header extends over. */
-export default function HomeHeader({ margin }) {
+function HomeHeader({ margin }) {
   const navigation = useNavigation();
   const { t, formatLongDate } = useLocale();
   const colors = useColors();
@@ -69,3 +70,5 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, paddingLeft: spacing.xs },
 });
+
+export default memo(HomeHeader);

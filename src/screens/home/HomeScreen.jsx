@@ -28,10 +28,14 @@ import TtrTile from './TtrTile';
 // Below this width, the usual margins leave no room for seven touch targets in a row.
 const NARROW_SCREEN_WIDTH = 368;
 
+// A component of its own, so that a change of focus does not render the whole screen again.
+function HeaderStatusBar() {
+  return useIsFocused() && <StatusBar barStyle="light-content" />;
+}
+
 export default function HomeScreen({ navigation }) {
   const { t } = useLocale();
   const now = useNow();
-  const isFocused = useIsFocused();
   const { width } = useWindowDimensions();
   const latestResult = useSelector(selectLatestResult);
   const hasDoseRecords = useSelector(
@@ -64,7 +68,7 @@ export default function HomeScreen({ navigation }) {
         </Row>
       }
     >
-      {isFocused && <StatusBar barStyle="light-content" />}
+      <HeaderStatusBar />
       <HomeHeader margin={margin} />
       {latestResult ? (
         <LatestInrCard result={latestResult} />

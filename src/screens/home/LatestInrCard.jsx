@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import RangeGauge from '../../components/charts/RangeGauge';
@@ -28,7 +29,7 @@ function describeResultAge(result, today, locale) {
       });
 }
 
-export default function LatestInrCard({ result }) {
+function LatestInrCard({ result }) {
   const locale = useLocale();
   const { t, formatInr } = locale;
   const today = useToday();
@@ -76,3 +77,5 @@ const styles = StyleSheet.create({
   card: { gap: 6 },
   row: { rowGap: 0, columnGap: spacing.md },
 });
+
+export default memo(LatestInrCard);

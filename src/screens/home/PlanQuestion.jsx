@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../components/common/Button';
@@ -14,7 +15,7 @@ import { selectPlanToConfirm } from '../../store/selectors';
 import { dosePlanConfirmed } from '../../store/slices/dosePlansSlice';
 
 /** Asks whether the plan still holds after a new result, whatever the result's value. */
-export default function PlanQuestion() {
+function PlanQuestion() {
   const navigation = useNavigation();
   const { t } = useLocale();
   const colors = useColors();
@@ -56,3 +57,5 @@ export default function PlanQuestion() {
 const styles = StyleSheet.create({
   panel: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.field },
 });
+
+export default memo(PlanQuestion);

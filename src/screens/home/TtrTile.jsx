@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import ShareBar from '../../components/charts/ShareBar';
 import AppText from '../../components/common/AppText';
@@ -12,7 +13,7 @@ import { ROUTES } from '../../navigation/routes';
 import { selectPeriodSummary } from '../../store/selectors';
 
 /** Opens Trends, which shows the days that the figure covers. */
-export default function TtrTile() {
+function TtrTile() {
   const navigation = useNavigation();
   const locale = useLocale();
   const { t, formatPercent } = locale;
@@ -46,3 +47,5 @@ export default function TtrTile() {
     </StatTile>
   );
 }
+
+export default memo(TtrTile);

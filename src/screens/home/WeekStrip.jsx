@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import IconCircle from '../../components/common/IconCircle';
@@ -14,7 +15,7 @@ import { ROUTES } from '../../navigation/routes';
 
 const FIRST_GROUP_SIZE = 4;
 
-function DayButton({ doseDay: { date, entry, status } }) {
+const DayButton = memo(({ date, entry, status }) => {
   const navigation = useNavigation();
   const locale = useLocale();
   const { t, formatLongDate, formatWeekday } = locale;
@@ -37,7 +38,7 @@ function DayButton({ doseDay: { date, entry, status } }) {
       <IconCircle {...DOSE_STATUS_APPEARANCE[status]} size={36} />
     </Touchable>
   );
-}
+});
 
 /** The last seven days. Where they do not fit on one line, they wrap as four and three. */
 export default function WeekStrip({ doseDays }) {
@@ -50,8 +51,8 @@ export default function WeekStrip({ doseDays }) {
     <View style={styles.strip}>
       {groups.map(group => (
         <Row key={group[0].date} justify="center" style={styles.group}>
-          {group.map(doseDay => (
-            <DayButton key={doseDay.date} doseDay={doseDay} />
+          {group.map(({ date, entry, status }) => (
+            <DayButton key={date} date={date} entry={entry} status={status} />
           ))}
         </Row>
       ))}

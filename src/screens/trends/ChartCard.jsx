@@ -1,5 +1,5 @@
 import { least } from 'd3-array';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import TrendChart from '../../components/charts/TrendChart';
 import useChartGeometry from '../../components/charts/useChartGeometry';
@@ -47,7 +47,7 @@ function SelectedResult({ point: { result, rangeStatus } }) {
   );
 }
 
-export default function ChartCard({ summary }) {
+function ChartCard({ summary }) {
   const { t } = useLocale();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
@@ -109,3 +109,5 @@ export default function ChartCard({ summary }) {
     </Card>
   );
 }
+
+export default memo(ChartCard);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import AppText from '../../components/common/AppText';
 import Quantity from '../../components/common/Quantity';
 import Row from '../../components/common/Row';
@@ -6,7 +7,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { joinDetails, joinSpoken } from '../../i18n/createFormatters';
 import { describeTestsInRange } from '../../i18n/describeRecords';
 
-export default function CountTiles({ summary }) {
+function CountTiles({ summary }) {
   const locale = useLocale();
   const { t } = locale;
   const { taken, missed, skipped } = summary.doseCounts;
@@ -52,3 +53,5 @@ export default function CountTiles({ summary }) {
     </Row>
   );
 }
+
+export default memo(CountTiles);
