@@ -1,5 +1,6 @@
 /** The preview's entry point: the real App, with browser stand-ins for the native services. */
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import App from '../src/App';
 import applyFontScale from './preview/applyFontScale';
 import mapEscapeToBackButton from './preview/mapEscapeToBackButton';
@@ -13,6 +14,8 @@ const options = consumeOptions();
 await applyScenario(browserStorage, options);
 applyFontScale(Number(options.fontScale ?? 1));
 mapEscapeToBackButton();
+// Detaches inactive screens, which is the default on a phone but not in a browser.
+enableScreens();
 
 const services = createBrowserServices(options);
 createRoot(document.getElementById('root')).render(

@@ -57,9 +57,14 @@ export function NotificationProvider({ children }) {
       if (!isCurrent) {
         return;
       }
-      const hasFailed = schedule.status === 'rejected' && reminders.length > 0;
-      setStatus({ ...INITIAL_STATUS, ...permissions.value, hasFailed });
-      if (hasFailed) {
+      const nextStatus = {
+        ...INITIAL_STATUS,
+        ...permissions.value,
+        hasFailed: schedule.status === 'rejected' && reminders.length > 0,
+      };
+      setStatus(nextStatus);
+      // iOS may refuse to schedule without permission, which has its own banner.
+      if (nextStatus.hasFailed && nextStatus.areNotificationsAllowed) {
         showToast({ message: t('reminders.failedMessage'), isWarning: true });
       }
     }

@@ -38,7 +38,7 @@ function InrLayer({ geometry: { plot, inr, fontSize }, colors }) {
         d={createLinePath(inr.lineSegments)}
         fill="none"
         stroke={colors.primary}
-        strokeOpacity={inr.isDense ? 0.55 : 1}
+        strokeOpacity={inr.isDense ? 0.75 : 1}
         strokeWidth={lineWidth}
         strokeLinejoin="round"
       />

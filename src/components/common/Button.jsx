@@ -76,11 +76,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: 6,
     paddingVertical: spacing.xs,
-    paddingHorizontal: spacing.md,
     borderWidth: 1.5,
   },
-  regular: { minHeight: sizes.control, borderRadius: radius.card },
-  compact: { borderRadius: radius.field },
+  regular: {
+    minHeight: sizes.control,
+    paddingHorizontal: 6,
+    borderRadius: radius.card,
+  },
+  compact: { paddingHorizontal: spacing.md, borderRadius: radius.field },
 });

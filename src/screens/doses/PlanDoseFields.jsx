@@ -30,21 +30,17 @@ function DoseRow({ control, index, label, dateText }) {
   const { field, errorText } = useFieldController(control, `dosesMg.${index}`);
   const tabletHint = useTabletHint(field.value);
   const isZero = doseField.safeParse(field.value).data === 0;
-  const captions = [
-    dateText,
-    isZero ? t('doseStatus.noDosePlanned') : tabletHint,
-  ];
 
   return (
     <View style={styles.doseRow}>
       <Row justify="space-between" gap="xs">
         <View style={styles.labels}>
           <AppText variant="bodyStrong">{label}</AppText>
-          {captions.filter(Boolean).map(caption => (
-            <AppText key={caption} variant="legend" color="textSecondary">
-              {caption}
+          {dateText && (
+            <AppText variant="caption" color="textSecondary">
+              {dateText}
             </AppText>
-          ))}
+          )}
         </View>
         <AmountStepper
           field={field}
@@ -54,7 +50,12 @@ function DoseRow({ control, index, label, dateText }) {
           style={styles.stepper}
         />
       </Row>
-      <FieldMessage errorText={errorText} />
+      {/* Below the row: beside the label, a changing hint would move the buttons. */}
+      <FieldMessage
+        errorText={errorText}
+        hint={isZero ? t('doseStatus.noDosePlanned') : tabletHint}
+        style={styles.message}
+      />
     </View>
   );
 }
@@ -92,9 +93,10 @@ export default function PlanDoseFields({ control }) {
 }
 
 const styles = StyleSheet.create({
-  doseRow: { gap: spacing.xs, paddingVertical: 6, paddingHorizontal: 14 },
+  doseRow: { gap: 2, paddingVertical: 6, paddingHorizontal: 14 },
   // Takes the spare width while the stepper shares its line.
-  labels: { flexGrow: 1000, maxWidth: '100%' },
+  labels: { flexGrow: 1000, minWidth: 96, maxWidth: '100%' },
   stepper: { flexGrow: 1 },
+  message: { alignSelf: 'flex-end' },
   total: { paddingHorizontal: spacing.xs },
 });

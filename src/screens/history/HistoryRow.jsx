@@ -35,7 +35,7 @@ export default function HistoryRow({
       onPress={onPress}
       style={styles.touchable}
     >
-      <Row gap="md" style={styles.row}>
+      <Row justify="flex-end" gap="md" style={styles.row}>
         {leading}
         <View style={styles.text}>
           <AppText variant="bodyStrong">{formatWeekdayDate(date)}</AppText>
@@ -61,5 +61,5 @@ export default function HistoryRow({
 const styles = StyleSheet.create({
   touchable: { gap: spacing.xs, paddingVertical: 9, paddingHorizontal: 14 },
   row: { rowGap: spacing.xs },
-  text: { flexGrow: 1, maxWidth: '100%' },
+  text: { flexGrow: 1, flexBasis: 110 },
 });

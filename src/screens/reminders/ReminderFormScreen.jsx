@@ -55,7 +55,7 @@ export default function ReminderFormScreen({ route }) {
       reminderSaved({ record, previousRecord, now: getNow() }),
       { message: t('reminders.saved') },
     );
-    // The system asks only the first time.
+    // The system shows no prompt once the user has decided.
     if (isSaved) {
       requestPermission();
     }
