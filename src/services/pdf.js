@@ -5,10 +5,10 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
+import { lightColors } from '../config/theme';
 import createTaskQueue from '../utils/createTaskQueue';
 
 const FILE_NAME_PREFIX = 'melilot-report';
-const PAPER_COLOR = '#FFFFFF';
 const RENDER_TIMEOUT_MS = 90000;
 
 // During a render, a second call is rejected on Android and orphans the first promise on iOS.
@@ -35,7 +35,7 @@ async function renderFile({ html, fileName, paper }) {
       height: paper.height,
       // The next three are for iOS. Android takes them from the CSS.
       padding: paper.margin,
-      bgColor: PAPER_COLOR,
+      bgColor: lightColors.surface,
       shouldPrintBackgrounds: true,
     }),
   );

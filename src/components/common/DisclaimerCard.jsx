@@ -1,22 +1,13 @@
 import { useLocale } from '../../context/LocaleContext';
 import AppText from './AppText';
 import Card from './Card';
-import IconText from './IconText';
+import CardTitle from './CardTitle';
 
 export default function DisclaimerCard({ title }) {
   const { t } = useLocale();
   return (
     <Card>
-      <IconText
-        role="heading"
-        icon="stethoscope"
-        iconSize={24}
-        iconColor="primary"
-        variant="heading"
-        color="text"
-      >
-        {title}
-      </IconText>
+      <CardTitle icon="stethoscope" title={title} />
       <AppText>{t('disclaimer.advice')}</AppText>
       <AppText>{t('disclaimer.emergency')}</AppText>
     </Card>

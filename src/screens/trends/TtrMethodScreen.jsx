@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
-import IconText from '../../components/common/IconText';
+import CardTitle from '../../components/common/CardTitle';
 import ListGroup from '../../components/common/ListGroup';
 import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
@@ -15,16 +15,7 @@ import TtrExample, { EXAMPLE } from './TtrExample';
 function Topic({ icon, title, message, children }) {
   return (
     <Card>
-      <IconText
-        role="heading"
-        icon={icon}
-        iconSize={24}
-        iconColor="primary"
-        variant="heading"
-        color="text"
-      >
-        {title}
-      </IconText>
+      <CardTitle icon={icon} title={title} />
       {children}
       <AppText>{message}</AppText>
     </Card>
