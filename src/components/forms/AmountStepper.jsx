@@ -26,7 +26,7 @@ export default function AmountStepper({
 }) {
   const { t, formatNumber } = useLocale();
   const colors = useColors();
-  const idleColor = field.value === '' ? colors.outline : colors.divider;
+  const idleColor = field.value === '' ? colors.outline : colors.transparent;
 
   function renderStepButton(icon, labelKey, direction) {
     const { value: doseMg = 0 } = parseDecimal(field.value);

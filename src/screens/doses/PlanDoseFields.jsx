@@ -30,6 +30,7 @@ function DoseRow({ control, index, label, dateText }) {
   const { field, errorText } = useFieldController(control, `dosesMg.${index}`);
   const tabletHint = useTabletHint(field.value);
   const isZero = doseField.safeParse(field.value).data === 0;
+  const hint = isZero ? t('doseStatus.noDosePlanned') : tabletHint;
 
   return (
     <View style={styles.doseRow}>
@@ -51,11 +52,12 @@ function DoseRow({ control, index, label, dateText }) {
         />
       </Row>
       {/* Below the row: beside the label, a changing hint would move the buttons. */}
-      <FieldMessage
-        errorText={errorText}
-        hint={isZero ? t('doseStatus.noDosePlanned') : tabletHint}
-        style={styles.message}
-      />
+      {hint && (
+        <AppText variant="legend" color="textSecondary" style={styles.hint}>
+          {hint}
+        </AppText>
+      )}
+      <FieldMessage errorText={errorText} />
     </View>
   );
 }
@@ -97,6 +99,6 @@ const styles = StyleSheet.create({
   // Takes the spare width while the stepper shares its line.
   labels: { flexGrow: 1000, minWidth: 96, maxWidth: '100%' },
   stepper: { flexGrow: 1 },
-  message: { alignSelf: 'flex-end' },
+  hint: { marginTop: -spacing.sm, pointerEvents: 'none' },
   total: { paddingHorizontal: spacing.xs },
 });
