@@ -16,6 +16,7 @@ const NOTE_LINE_COUNT = 2;
  * @param {string} props.date
  * @param {string} props.details
  * @param {?string} props.note
+ * @param {number} props.minTextWidth With less room than this, `trailing` moves below the text.
  * @param {string} props.spokenValue What `leading` and `trailing` say.
  */
 export default function HistoryRow({
@@ -25,6 +26,7 @@ export default function HistoryRow({
   spokenValue,
   leading,
   trailing,
+  minTextWidth,
   onPress,
 }) {
   const { formatDate, formatWeekdayDate } = useLocale();
@@ -37,7 +39,7 @@ export default function HistoryRow({
     >
       <Row justify="flex-end" gap="md" style={styles.row}>
         {leading}
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: minTextWidth }]}>
           <AppText variant="bodyStrong">{formatWeekdayDate(date)}</AppText>
           <AppText variant="caption" color="textSecondary">
             {details}
@@ -61,5 +63,5 @@ export default function HistoryRow({
 const styles = StyleSheet.create({
   touchable: { gap: spacing.xs, paddingVertical: 9, paddingHorizontal: 14 },
   row: { rowGap: spacing.xs },
-  text: { flexGrow: 1, flexBasis: 110 },
+  text: { flexGrow: 1 },
 });
