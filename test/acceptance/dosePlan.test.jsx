@@ -81,6 +81,25 @@ test('a weekday plan is stored Monday first, with its medication', async () => {
   });
 });
 
+test('another pattern does not inherit the amounts of the stored plan', async () => {
+  await openStoredPlan([buildWeeklyPlan()]);
+
+  await selectRadio('Alternating');
+
+  expect(getField('First day')).toHaveDisplayValue('');
+});
+
+test('returning to a pattern restores its typed amounts', async () => {
+  await openStoredPlan([buildWeeklyPlan()]);
+  await enterText('Monday', '1.25');
+
+  await selectRadio('Same daily');
+  await enterText('Every day', '3');
+  await selectRadio('By weekday');
+
+  expect(getField('Monday')).toHaveDisplayValue('1.25');
+});
+
 test('saving an unchanged alternating plan keeps the amount of today', async () => {
   await openStoredPlan([
     buildDosePlan({

@@ -81,6 +81,16 @@ describe('synchronization', () => {
     expect((await readRecords(services)).reminders).toHaveLength(1);
   });
 
+  test('a scheduling failure without permission is explained only as the missing permission', async () => {
+    await openRemindersWith({
+      failsScheduling: true,
+      areNotificationsAllowed: false,
+    });
+
+    expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+    expect(screen.queryByText(/could not schedule/)).toBeNull();
+  });
+
   test('Try again after a scheduling failure schedules the reminder', async () => {
     const { notifications } = await openRemindersWith({
       failsScheduling: true,
