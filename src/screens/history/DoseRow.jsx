@@ -31,7 +31,7 @@ function DoseRow({ record: entry }) {
       date={entry.date}
       details={describeOutcome(entry, locale)}
       note={entry.note}
-      minTextWidth={135}
+      hasChevron
       spokenValue={isTaken && describeAmount(entry.takenMg, locale)}
       leading={
         <IconCircle {...DOSE_STATUS_APPEARANCE[entry.status]} size={36} />

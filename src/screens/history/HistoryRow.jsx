@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
+import Icon from '../../components/common/Icon';
 import IconText from '../../components/common/IconText';
 import Row from '../../components/common/Row';
 import Touchable from '../../components/common/Touchable';
@@ -16,7 +17,7 @@ const NOTE_LINE_COUNT = 2;
  * @param {string} props.date
  * @param {string} props.details
  * @param {?string} props.note
- * @param {number} props.minTextWidth With less room than this, `trailing` moves below the text.
+ * @param {boolean} [props.hasChevron]
  * @param {string} props.spokenValue What `leading` and `trailing` say.
  */
 export default function HistoryRow({
@@ -26,7 +27,7 @@ export default function HistoryRow({
   spokenValue,
   leading,
   trailing,
-  minTextWidth,
+  hasChevron = false,
   onPress,
 }) {
   const { formatDate, formatWeekdayDate } = useLocale();
@@ -37,16 +38,19 @@ export default function HistoryRow({
       onPress={onPress}
       style={styles.touchable}
     >
-      <Row justify="flex-end" gap="md" style={styles.row}>
-        {leading}
-        <View style={[styles.text, { flexBasis: minTextWidth }]}>
-          <AppText variant="bodyStrong">{formatWeekdayDate(date)}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {details}
-          </AppText>
-        </View>
-        {trailing}
-      </Row>
+      <View style={styles.line}>
+        <Row justify="flex-end" gap="md" style={styles.row}>
+          {leading}
+          <View style={styles.text}>
+            <AppText variant="bodyStrong">{formatWeekdayDate(date)}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {details}
+            </AppText>
+          </View>
+          {trailing}
+        </Row>
+        {hasChevron && <Icon name="chevron-right" color="outline" />}
+      </View>
       {note && (
         <IconText
           icon="note-text-outline"
@@ -62,6 +66,8 @@ export default function HistoryRow({
 
 const styles = StyleSheet.create({
   touchable: { gap: spacing.xs, paddingVertical: 9, paddingHorizontal: 14 },
-  row: { rowGap: spacing.xs },
-  text: { flexGrow: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  row: { flex: 1, rowGap: spacing.xs },
+  // With less room than the basis, `trailing` moves below the text.
+  text: { flexGrow: 1, flexBasis: 110 },
 });

@@ -29,7 +29,6 @@ function ResultRow({ record: result }) {
           t('history.pt', { value: formatNumber(result.ptSeconds) }),
       )}
       note={result.note}
-      minTextWidth={110}
       spokenValue={joinSpoken(
         t('common.inrValue', { value }),
         t(`rangeStatus.${rangeStatus}`),
